@@ -1,0 +1,72 @@
+"""Settings of the app stores and FCM, and the production adapters built from them."""
+
+from pydantic import FilePath
+from pydantic_settings import BaseSettings
+
+from app.core.enums import Store
+from app.core.settings import load_settings
+from app.integrations.billing.apple import AppleCredentials, AppleStoreClient
+from app.integrations.billing.google import GoogleStoreClient
+from app.integrations.billing.types import StoreClient
+from app.integrations.push import FcmPushSender, PushSender
+
+APPLICATION_ID = "it.rispondo.app"
+
+
+class AppleSettings(BaseSettings):
+    apple_app_id: int
+    apple_issuer_id: str
+    apple_key_id: str
+    apple_private_key_file: FilePath
+    apple_root_certificate_file: FilePath
+    apple_check_revocation: bool = True
+    apple_production_url: str = "https://api.storekit.apple.com"
+    apple_sandbox_url: str = "https://api.storekit-sandbox.apple.com"
+
+
+class GooglePlaySettings(BaseSettings):
+    google_play_service_account_file: FilePath
+    google_play_url: str = "https://androidpublisher.googleapis.com"
+
+
+class FcmSettings(BaseSettings):
+    fcm_service_account_file: FilePath
+    fcm_url: str = "https://fcm.googleapis.com"
+
+
+def create_store_clients() -> dict[Store, StoreClient]:
+    return {Store.APPLE: create_apple_client(), Store.GOOGLE: create_google_client()}
+
+
+def create_apple_client() -> StoreClient:
+    settings = load_settings(AppleSettings)
+    credentials = AppleCredentials(
+        bundle_id=APPLICATION_ID,
+        app_id=settings.apple_app_id,
+        issuer_id=settings.apple_issuer_id,
+        key_id=settings.apple_key_id,
+        private_key_pem=settings.apple_private_key_file.read_bytes(),
+        root_certificate_der=settings.apple_root_certificate_file.read_bytes(),
+    )
+    return AppleStoreClient(
+        credentials,
+        production_url=settings.apple_production_url,
+        sandbox_url=settings.apple_sandbox_url,
+        check_revocation=settings.apple_check_revocation,
+    )
+
+
+def create_google_client() -> StoreClient:
+    settings = load_settings(GooglePlaySettings)
+    return GoogleStoreClient(
+        service_account_file=settings.google_play_service_account_file,
+        package_name=APPLICATION_ID,
+        base_url=settings.google_play_url,
+    )
+
+
+def create_push_sender() -> PushSender:
+    settings = load_settings(FcmSettings)
+    return FcmPushSender(
+        service_account_file=settings.fcm_service_account_file, base_url=settings.fcm_url
+    )

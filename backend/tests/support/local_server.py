@@ -1,0 +1,61 @@
+"""Base class of the HTTP servers that stand in for Apple and Google."""
+
+import json
+import re
+
+from cryptography.hazmat.primitives import serialization
+from pytest_httpserver import HTTPServer
+from werkzeug import Response
+
+
+def create_json_response(body, status_code=200):
+    return Response(json.dumps(body), status_code, content_type="application/json")
+
+
+def serialize_private_key(private_key):
+    return private_key.private_bytes(
+        serialization.Encoding.PEM, serialization.PrivateFormat.PKCS8, serialization.NoEncryption()
+    )
+
+
+class _ShortPollServer(HTTPServer):
+    def thread_target(self):
+        # Shutdown waits for one poll interval, which is 0.5 s by default.
+        self.server.serve_forever(poll_interval=0.02)
+
+
+class LocalServer:
+    """A context manager that listens on a free loopback port.
+
+    While `outage_status_code` is set, every route answers with that status.
+    """
+
+    def __init__(self):
+        self.outage_status_code = None
+        self._server = _ShortPollServer(host="127.0.0.1", threaded=True)
+
+    def __enter__(self):
+        self._server.start()
+        return self
+
+    def __exit__(self, *_exception):
+        self.stop_listening()
+
+    @property
+    def url(self):
+        return f"http://{self._server.host}:{self._server.port}"
+
+    def stop_listening(self):
+        if self._server.is_running():
+            self._server.stop()
+
+    def add_route(self, method, path_pattern, handler):
+        """Call `handler(request, *groups)` for each request whose path matches `path_pattern`."""
+        pattern = re.compile(f"{path_pattern}$")
+
+        def handle_request(request):
+            if self.outage_status_code:
+                return Response("outage", self.outage_status_code)
+            return handler(request, *pattern.match(request.path).groups())
+
+        self._server.expect_request(pattern, method=method).respond_with_handler(handle_request)
