@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+
+import { createThemedStyles, type Tone } from '../../theme';
+import { Button } from './Button';
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Text } from './Text';
+
+const SHORT_SCREEN_HEIGHT = 700;
+
+interface EmptyStateProps {
+  icon: IconName;
+  tone?: Tone;
+  title: string;
+  description: string;
+  action?: { label: string; onPress: () => void; loading?: boolean };
+  children?: ReactNode;
+}
+
+export function EmptyState({ icon, tone, title, description, action, children }: EmptyStateProps) {
+  const styles = useStyles();
+  const tileSize = useSafeAreaFrame().height < SHORT_SCREEN_HEIGHT ? 54 : 84;
+
+  return (
+    <View style={styles.container}>
+      <View style={[styles.illustration, { padding: tileSize / 3 }]}>
+        <IconTile icon={icon} tone={tone} size={tileSize} />
+      </View>
+      <Text role="heading" variant="heading" align="center">
+        {title}
+      </Text>
+      <Text color="textSecondary" align="center">
+        {description}
+      </Text>
+      {action && <Button {...action} style={styles.action} />}
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.xl,
+    paddingHorizontal: spacing.sm,
+  },
+  illustration: {
+    marginBottom: spacing.md,
+    borderRadius: radii.pill,
+    backgroundColor: colors.surface,
+  },
+  action: { marginTop: spacing.md },
+}));

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { createThemedStyles } from '../../theme';
+import { Divider } from './Divider';
+
+interface RowGroupCellProps {
+  isFirst: boolean;
+  isLast: boolean;
+  children: ReactNode;
+}
+
+/** Draws one row's part of a `RowGroup` in a virtualized list, where rows share no parent. */
+export function RowGroupCell({ isFirst, isLast, children }: RowGroupCellProps) {
+  const styles = useStyles();
+
+  return (
+    <View style={[styles.cell, isFirst && styles.firstCell, isLast && styles.lastCell]}>
+      {!isFirst && <Divider />}
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, radii }) => ({
+  cell: {
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderColor: colors.surfaceOutline,
+    backgroundColor: colors.surface,
+  },
+  firstCell: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+  },
+  lastCell: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radii.card,
+    borderBottomRightRadius: radii.card,
+  },
+}));

@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { createThemedStyles, MIN_TOUCH_TARGET } from '../../theme';
+import { IconButton } from './IconButton';
+import { COMPACT_MAX_FONT_SCALE, Text } from './Text';
+
+interface ScreenHeaderProps {
+  /** Large and left-aligned without `onBack`; centred with it. */
+  title?: string;
+  onBack?: () => void;
+  actions?: ReactNode;
+  /** Content in the title's position, such as a step indicator or a search field. */
+  children?: ReactNode;
+}
+
+export function ScreenHeader({ title, onBack, actions, children }: ScreenHeaderProps) {
+  const { t } = useTranslation('ui');
+  const styles = useStyles();
+  const isTitleCentered = Boolean(title && onBack);
+
+  return (
+    <View style={styles.header}>
+      {onBack && <IconButton icon="chevron-left" label={t('back')} onPress={onBack} />}
+      <View style={styles.content}>
+        {title ? (
+          <Text
+            role="heading"
+            variant={isTitleCentered ? 'subheading' : 'title'}
+            align={isTitleCentered ? 'center' : 'left'}
+            numberOfLines={1}
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          >
+            {title}
+          </Text>
+        ) : null}
+        {children}
+      </View>
+      {(isTitleCentered || Boolean(actions)) && <View style={styles.actions}>{actions}</View>}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+  },
+  content: { flex: 1, minHeight: MIN_TOUCH_TARGET, justifyContent: 'center' },
+  actions: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minWidth: MIN_TOUCH_TARGET,
+  },
+}));

@@ -1,0 +1,11 @@
+export { tones, type ColorName, type Tone } from './colors';
+export { createThemedStyles } from './createThemedStyles';
+export { ThemeProvider, useTheme, type ThemePreference } from './ThemeProvider';
+export type { Theme } from './themes';
+export {
+  fontWeights,
+  gradientStops,
+  MIN_TOUCH_TARGET,
+  type FontWeight,
+  type TextVariant,
+} from './tokens';
