@@ -1,0 +1,61 @@
+import {
+  BottomTabBarHeightCallbackContext,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import { useContext } from 'react';
+import { View } from 'react-native';
+
+import { createThemedStyles, useTheme } from '../theme';
+import { TabBarItem } from './TabBarItem';
+
+export function FloatingTabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
+  const styles = useStyles();
+  const { spacing } = useTheme();
+  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
+
+  return (
+    <View
+      onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
+      style={[styles.container, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}
+    >
+      <View role="tablist" style={styles.bar}>
+        {state.routes.map((route, index) => {
+          const isSelected = index === state.index;
+
+          function handlePress() {
+            const event = navigation.emit({
+              type: 'tabPress',
+              target: route.key,
+              canPreventDefault: true,
+            });
+            if (!isSelected && !event.defaultPrevented) {
+              navigation.navigate(route.name, route.params);
+            }
+          }
+
+          return (
+            <TabBarItem
+              key={route.key}
+              options={descriptors[route.key]?.options ?? {}}
+              isSelected={isSelected}
+              onPress={handlePress}
+            />
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, radii, shadows, spacing }) => ({
+  container: { position: 'absolute', left: spacing.lg, right: spacing.lg, bottom: 0 },
+  bar: {
+    flexDirection: 'row',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.tabBar,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.floating,
+  },
+}));
