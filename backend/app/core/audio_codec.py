@@ -9,6 +9,7 @@ from pathlib import Path
 
 import av
 import numpy as np
+from av.container import InputContainer
 
 from app.core.audio import Audio
 
@@ -30,14 +31,8 @@ def decode_audio(content: bytes, sample_rate: int, max_duration_s: float) -> Aud
     options = {"format_whitelist": ALLOWED_DEMUXERS}
     try:
         with av.open(io.BytesIO(content), "r", container_options=options) as container:
-            if not container.streams.audio:
-                raise InvalidAudioError("content has no audio stream")
-            stream = container.streams.audio[0]
-            if stream.codec_context is None:
-                raise InvalidAudioError("audio stream has an unknown codec")
-            if stream.sample_rate not in ALLOWED_SAMPLE_RATES:
-                raise InvalidAudioError(f"sample_rate={stream.sample_rate} is not supported")
-            return _resample_frames(container.decode(stream), sample_rate, max_duration_s)
+            frames = container.decode(_select_audio_stream(container))
+            return _resample_frames(frames, sample_rate, max_duration_s)
     # The resampler raises ValueError when the frame format changes within a stream.
     except (av.FFmpegError, ValueError) as error:
         raise InvalidAudioError(f"content is not valid audio: {error}") from error
@@ -69,10 +64,21 @@ def encode_m4a(audio: Audio) -> bytes:
             stream = container.add_stream(
                 "aac", rate=M4A_SAMPLE_RATE, layout="mono", options={"aac_coder": "fast"}
             )
-            stream.bit_rate = M4A_BIT_RATE
+            stream.codec_context.bit_rate = M4A_BIT_RATE
             container.mux(stream.encode(frame))
             container.mux(stream.encode(None))
         return path.read_bytes()
+
+
+def _select_audio_stream(container: InputContainer) -> av.AudioStream:
+    if not container.streams.audio:
+        raise InvalidAudioError("the container has no audio stream")
+    stream = container.streams.audio[0]
+    if stream.codec_context is None:
+        raise InvalidAudioError("the audio stream has an unknown codec")
+    if stream.codec_context.sample_rate not in ALLOWED_SAMPLE_RATES:
+        raise InvalidAudioError(f"sample_rate={stream.codec_context.sample_rate} is not supported")
+    return stream
 
 
 def _create_frame(audio: Audio) -> av.AudioFrame:

@@ -106,7 +106,12 @@ def _open_store(url: str) -> LocalStore | S3Store:
     if url.startswith("s3://"):
         return S3Store.from_url(
             url,
-            client_options={"connect_timeout": S3_CONNECT_TIMEOUT, "timeout": S3_REQUEST_TIMEOUT},
+            client_options={
+                # The scheme of AWS_ENDPOINT_URL decides; the default endpoint uses HTTPS.
+                "allow_http": True,
+                "connect_timeout": S3_CONNECT_TIMEOUT,
+                "timeout": S3_REQUEST_TIMEOUT,
+            },
             retry_config={"max_retries": S3_MAX_RETRIES, "retry_timeout": S3_REQUEST_TIMEOUT},
         )
     raise ValueError(f"url={url!r} must start with file:// or s3://")
