@@ -5,18 +5,17 @@ from collections.abc import Sequence
 from itertools import groupby
 
 import phonenumbers
-from phonenumbers import PhoneNumber, PhoneNumberFormat
 
 from app.core.number_words import is_number_token, list_digit_strings, normalize_token
+from app.core.phone_numbers import format_phone_number, is_foreign_number, normalize_phone_number
 from app.core.transcript import TranscribedWord, TranscriptWord
 
-ITALY_COUNTRY_CODE = 39
 # One word each for "00" and the 15 digits of E.164. It also bounds the readings to enumerate.
 MAX_NUMBER_WORD_COUNT = 17
-USUAL_NATIONAL_LENGTH = 10
+USUAL_ITALIAN_NUMBER = re.compile(r"\+39\d{10}")
 # Shorter numbers exist, but 8 digits are more often a date, and 9 digits that start with 3 are
 # more often a mobile number of which the speech model missed a digit.
-PLAUSIBLE_NATIONAL_NUMBER = re.compile(r"3\d{9}|[^3]\d{8,}")
+PLAUSIBLE_ITALIAN_NUMBER = re.compile(r"\+39(3\d{9}|[^3]\d{8,})")
 
 TRAILING_PUNCTUATION = ".,;:!?…"
 # These also mean "you are", "a", "more" and "double".
@@ -79,47 +78,31 @@ def _split_run(run: Sequence[TranscribedWord]) -> list[Sequence[TranscribedWord]
 
 
 def _is_usual_phone_number(words: Sequence[TranscribedWord]) -> bool:
-    number = _parse_phone_number(words)
-    return number is not None and _has_usual_length(number)
+    return USUAL_ITALIAN_NUMBER.fullmatch(_parse_phone_number(words) or "") is not None
 
 
-def _parse_phone_number(words: Sequence[TranscribedWord]) -> PhoneNumber | None:
-    """Return the phone number that all of `words` spell, unless it is ambiguous."""
+def _parse_phone_number(words: Sequence[TranscribedWord]) -> str | None:
+    """Return the E.164 number that all of `words` spell, unless it is ambiguous."""
     if len(words) > MAX_NUMBER_WORD_COUNT:
         return None
-    tokens = [normalize_token(word.text) for word in words]
-    digit_strings = set(list_digit_strings(tokens))
-    numbers = [number for digits in digit_strings if (number := _parse_digits(digits))]
-    candidates = [number for number in numbers if _has_usual_length(number)] or numbers
+    digit_strings = set(list_digit_strings([normalize_token(word.text) for word in words]))
+    numbers = {normalize_phone_number(digits) for digits in digit_strings}
+    plausible_numbers = [number for number in numbers if number and _is_plausible(number)]
+    candidates = (
+        list(filter(USUAL_ITALIAN_NUMBER.fullmatch, plausible_numbers)) or plausible_numbers
+    )
     return candidates[0] if len(candidates) == 1 else None
 
 
-def _parse_digits(digits: str) -> PhoneNumber | None:
-    try:
-        number = phonenumbers.parse(digits, "IT")
-    except phonenumbers.NumberParseException:
-        return None
-    is_plausible = number.country_code != ITALY_COUNTRY_CODE or PLAUSIBLE_NATIONAL_NUMBER.fullmatch(
-        phonenumbers.national_significant_number(number)
-    )
-    return number if is_plausible and phonenumbers.is_valid_number(number) else None
+def _is_plausible(number_e164: str) -> bool:
+    if not (is_foreign_number(number_e164) or PLAUSIBLE_ITALIAN_NUMBER.fullmatch(number_e164)):
+        return False
+    return phonenumbers.is_valid_number(phonenumbers.parse(number_e164))
 
 
-def _has_usual_length(number: PhoneNumber) -> bool:
-    national_length = len(phonenumbers.national_significant_number(number))
-    return number.country_code == ITALY_COUNTRY_CODE and national_length == USUAL_NATIONAL_LENGTH
-
-
-def _create_phone_word(words: Sequence[TranscribedWord], number: PhoneNumber) -> TranscriptWord:
-    is_italian = number.country_code == ITALY_COUNTRY_CODE
-    text = phonenumbers.format_number(
-        number, PhoneNumberFormat.NATIONAL if is_italian else PhoneNumberFormat.INTERNATIONAL
-    )
-    return TranscriptWord(
-        text=text + _get_trailing_punctuation(words[-1]),
-        start_ms=words[0].start_ms,
-        phone_number=phonenumbers.format_number(number, PhoneNumberFormat.E164),
-    )
+def _create_phone_word(words: Sequence[TranscribedWord], number_e164: str) -> TranscriptWord:
+    text = format_phone_number(number_e164) + _get_trailing_punctuation(words[-1])
+    return TranscriptWord(text, words[0].start_ms, number_e164)
 
 
 def _get_trailing_punctuation(word: TranscribedWord) -> str:
