@@ -1,0 +1,1 @@
+"""The SIP gateway: answers the trunk's calls as the API decides and uploads the recordings."""

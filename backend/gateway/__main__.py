@@ -1,0 +1,11 @@
+"""Entry point: `python -m gateway`."""
+
+import asyncio
+
+from app.core.logging import configure_logging
+from app.core.settings import load_settings
+from gateway.server import run_gateway
+from gateway.settings import GatewaySettings
+
+configure_logging()
+asyncio.run(run_gateway(load_settings(GatewaySettings)))

@@ -1,0 +1,1 @@
+"""RTP audio, on aiortp."""

@@ -1,0 +1,1 @@
+"""Helpers for tests and benchmarks that run the gateway. They use loopback addresses only."""

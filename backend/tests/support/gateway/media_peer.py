@@ -1,0 +1,71 @@
+"""The trunk's RTP socket, for what SIPp cannot do: listen, and send packets that a test chooses."""
+
+import itertools
+import socketserver
+import threading
+import time
+from collections.abc import Iterable
+from dataclasses import dataclass
+from typing import Any, Self
+
+from aiortp import RtpPacket
+
+from gateway.media.pcm import BEEP, FRAME_DURATION_S
+from gateway.network import Address
+from tests.support.gateway.audio import decode_g711, measure_similarity
+from tests.support.polling import wait_until
+from tests.support.ports import LOOPBACK_HOST
+
+MIN_G711_SIMILARITY = 0.999
+
+
+@dataclass(frozen=True)
+class ReceivedPacket:
+    packet: RtpPacket
+    source: Address
+    received_at: float
+
+
+class MediaPeer(socketserver.UDPServer):
+    """A context manager that collects what the gateway sends to `port`."""
+
+    def __init__(self, host: str = LOOPBACK_HOST) -> None:
+        super().__init__((host, 0), socketserver.BaseRequestHandler)
+        self.port = self.server_address[1]
+        self.received: list[ReceivedPacket] = []
+
+    def __enter__(self) -> Self:
+        threading.Thread(target=self.serve_forever, args=[FRAME_DURATION_S]).start()
+        return self
+
+    def __exit__(self, *_exception: object) -> None:
+        self.shutdown()
+        self.server_close()
+
+    def finish_request(self, request: Any, client_address: Address) -> None:
+        packet = RtpPacket.parse(request[0])
+        self.received.append(ReceivedPacket(packet, client_address, time.monotonic()))
+
+    def get_received_audio(self) -> bytes:
+        packets = [item.packet for item in self.received]
+        return b"".join(
+            decode_g711(b"".join(packet.payload for packet in group), payload_type)
+            for payload_type, group in itertools.groupby(packets, lambda item: item.payload_type)
+        )
+
+    def has_received(self, pcm: bytes) -> bool:
+        return measure_similarity(pcm, self.get_received_audio()) > MIN_G711_SIMILARITY
+
+    def wait_for_beep(self) -> None:
+        """Wait for the beep and for the keep-alive after it, which proves that recording began."""
+        wait_until(lambda: self.has_received(BEEP), timeout_s=90)
+        packet_count = len(self.received)
+        wait_until(lambda: len(self.received) > packet_count)
+
+    def send_datagrams(
+        self, datagrams: Iterable[bytes], destination: Address | None = None
+    ) -> None:
+        """Send one datagram each frame, by default to the source of the received audio."""
+        for datagram in datagrams:
+            self.socket.sendto(datagram, destination or self.received[0].source)
+            time.sleep(FRAME_DURATION_S)

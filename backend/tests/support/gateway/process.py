@@ -1,0 +1,93 @@
+"""`python -m gateway` as a child process."""
+
+import json
+import socket
+import subprocess
+import sys
+from pathlib import Path
+from typing import Any, Self
+
+import requests
+from prometheus_client.parser import text_string_to_metric_families
+
+from gateway.media.pcm import count_bytes
+from tests.support.polling import wait_until
+from tests.support.ports import LOOPBACK_HOST, find_free_port
+
+BACKEND_DIRECTORY = Path(__file__).parents[3]
+
+
+class GatewayProcess:
+    """A context manager that runs a gateway on free ports; `settings` are environment variables.
+
+    After `kill`, `start` runs it again on the same ports and spool.
+    """
+
+    process: subprocess.Popen[bytes]
+
+    def __init__(self, api_url: str, secret: str, directory: Path, **settings: object) -> None:
+        self.sip_port = find_free_port(socket.SOCK_DGRAM)
+        self.spool_directory = directory / "spool"
+        self.log_path = directory / f"gateway-{self.sip_port}.log"
+        self._metrics_port = find_free_port()
+        self._settings = {
+            "API_URL": api_url,
+            "TELEPHONY_SECRET": secret,
+            "SIP_HOST": LOOPBACK_HOST,
+            "SIP_PORT": self.sip_port,
+            "TRUNK_ADDRESSES": LOOPBACK_HOST,
+            "SPOOL_DIRECTORY": self.spool_directory,
+            "SPOOL_RETRY_INTERVAL_S": 0.5,
+            "GATEWAY_METRICS_PORT": self._metrics_port,
+            **settings,
+        }
+
+    def __enter__(self) -> Self:
+        self.start()
+        return self
+
+    def __exit__(self, *_exception: object) -> None:
+        self.kill()
+
+    def start(self) -> None:
+        environment = {name: str(value) for name, value in self._settings.items()}
+        with self.log_path.open("wb") as log_file:
+            self.process = subprocess.Popen(
+                [sys.executable, "-m", "gateway"],
+                cwd=BACKEND_DIRECTORY,
+                env=environment,
+                stdout=log_file,
+                stderr=subprocess.STDOUT,
+            )
+        self.wait_for_log_event("gateway_started")
+
+    def kill(self) -> None:
+        self.process.kill()
+        self.process.wait()
+
+    def list_log_events(self, name: str) -> list[dict[str, Any]]:
+        lines = self.log_path.read_text().splitlines()
+        return [json.loads(line) for line in lines if f'"event": "{name}"' in line]
+
+    def wait_for_log_event(self, name: str) -> dict[str, Any]:
+        wait_until(lambda: bool(self.list_log_events(name)) or self.process.poll() is not None)
+        if events := self.list_log_events(name):
+            return events[0]
+        raise ChildProcessError(f"gateway exited before {name}:\n{self.log_path.read_text()}")
+
+    def read_metric(self, name: str, **labels: str) -> float | None:
+        """Return the sample `rispondo_gateway_<name>`, or None if it is absent."""
+        text = requests.get(f"http://{LOOPBACK_HOST}:{self._metrics_port}", timeout=10).text
+        for family in text_string_to_metric_families(text):
+            for sample in family.samples:
+                if (sample.name, sample.labels) == (f"rispondo_gateway_{name}", labels):
+                    return sample.value
+        return None
+
+    def list_spool_files(self) -> list[Path]:
+        """Return the files of the calls that are in progress or undelivered."""
+        return list(self.spool_directory.glob("pending/*.pcm"))
+
+    def wait_for_spooled_audio(self, duration_s: float) -> None:
+        size = count_bytes(duration_s)
+        wait_until(lambda: any(path.stat().st_size >= size for path in self.list_spool_files()))
