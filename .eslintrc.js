@@ -18,6 +18,26 @@ const FORBIDDEN_LAYERS = {
   services: ['screens', 'navigation', 'components', 'hooks', 'api', 'store'],
 };
 
+const GLOBALS_MISSING_ON_PHONES = [
+  'Buffer',
+  'TextDecoder',
+  'crypto',
+  'document',
+  'localStorage',
+  'location',
+  'navigator',
+  'sessionStorage',
+  'structuredClone',
+  'window',
+];
+const PROPERTIES_MISSING_IN_HERMES = [
+  ...['DisplayNames', 'ListFormat', 'Locale', 'RelativeTimeFormat', 'Segmenter'].map(
+    (property) => ({ object: 'Intl', property }),
+  ),
+  { property: 'groupBy' },
+  { property: 'toSorted' },
+];
+
 function restrictImports(patterns) {
   return { '@typescript-eslint/no-restricted-imports': ['error', { patterns }] };
 }
@@ -38,7 +58,13 @@ module.exports = {
   root: true,
   extends: '@react-native',
   plugins: ['@typescript-eslint'],
-  ignorePatterns: ['backend/', 'mobile/android/', 'mobile/ios/', 'mobile/src/api/schema.ts'],
+  ignorePatterns: [
+    'backend/',
+    'mobile/android/',
+    'mobile/build/',
+    'mobile/ios/',
+    'mobile/src/api/schema.ts',
+  ],
   rules: {
     ...restrictImports([DEV_PATTERN]),
     '@typescript-eslint/no-explicit-any': 'error',
@@ -52,7 +78,13 @@ module.exports = {
     },
     {
       files: ['mobile/src/**/*'],
-      rules: { ...restrictImports([DEV_PATTERN, NATIVE_ADAPTER_PATTERN]), 'no-console': 'error' },
+      excludedFiles: '**/__tests__/**/*',
+      rules: {
+        ...restrictImports([DEV_PATTERN, NATIVE_ADAPTER_PATTERN]),
+        'no-console': 'error',
+        'no-restricted-globals': ['error', ...GLOBALS_MISSING_ON_PHONES],
+        'no-restricted-properties': ['error', ...PROPERTIES_MISSING_IN_HERMES],
+      },
     },
     ...Object.entries(FORBIDDEN_LAYERS).map(createLayerOverride),
     {

@@ -13,6 +13,7 @@ import errors from './it/errors.json';
 import greetings from './it/greetings.json';
 import groups from './it/groups.json';
 import messages from './it/messages.json';
+import notifications from './it/notifications.json';
 import paywall from './it/paywall.json';
 import settings from './it/settings.json';
 import setup from './it/setup.json';
@@ -28,6 +29,7 @@ const namespaces = {
   greetings,
   groups,
   messages,
+  notifications,
   paywall,
   settings,
   setup,

@@ -49,12 +49,13 @@ export interface PushEvent {
 export interface Push {
   /** Creates the notification channels and registers the device. Shows no permission prompt. */
   register(): Promise<void>;
+  /** Rejects on iOS until APNs has answered; `onTokenRefresh` then reports the token. */
   token(): Promise<string>;
   /** A tap that precedes the first listener, as in a cold start, is delivered to that listener. */
   onMessage(listener: (event: PushEvent) => void): Unsubscribe;
   onTokenRefresh(listener: (token: string) => void): Unsubscribe;
   setBadgeCount(unreadCount: number): Promise<void>;
-  /** Invalidates the token and removes the badge and every displayed notification. */
+  /** Removes the badge and the notifications, then invalidates the token, which fails offline. */
   unregister(): Promise<void>;
 }
 
@@ -91,7 +92,11 @@ export interface Recording {
 }
 
 export interface AudioRecorder {
-  start(onProgress: (progress: RecordingProgress) => void): Promise<void>;
+  /** After `onInterruption`, as in an incoming call, `stop` returns the audio recorded so far. */
+  start(
+    onProgress: (progress: RecordingProgress) => void,
+    onInterruption: () => void,
+  ): Promise<void>;
   stop(): Promise<Recording>;
 }
 
