@@ -10,8 +10,8 @@ const UNTRANSPILED_PACKAGES = [
 module.exports = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver.js',
-  roots: ['<rootDir>/src', '<rootDir>/dev'],
-  testMatch: ['**/*.test.{ts,tsx}'],
+  roots: ['<rootDir>/src', '<rootDir>/scripts'],
+  testMatch: ['**/*.test.{js,ts,tsx}'],
   // The first render of a file transpiles React Native's lazily required modules.
   testTimeout: 60_000,
   transform: {

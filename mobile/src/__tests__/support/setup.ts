@@ -1,4 +1,5 @@
-import { configure } from '@testing-library/react-native';
+import { notifyManager, timeoutManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 import '../../i18n';
@@ -7,6 +8,27 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('socket.io-client', () => ({
+  io: jest.requireActual('./fakeSocket').createFakeSocket,
+}));
 
 setUpTests();
 configure({ asyncUtilTimeout: 10_000 });
+notifyManager.setNotifyFunction((notify) => act(notify));
+
+// The garbage collection timers of TanStack Query would keep Jest running for five minutes.
+const queryTimers: ReturnType<typeof setTimeout>[] = [];
+timeoutManager.setTimeoutProvider({
+  setTimeout(callback, delayMs) {
+    const timer = setTimeout(callback, delayMs);
+    queryTimers.push(timer);
+    return timer;
+  },
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs),
+  clearInterval: (timer) => clearInterval(timer),
+});
+afterAll(() => {
+  jest.useRealTimers();
+  queryTimers.forEach((timer) => clearTimeout(timer));
+});

@@ -1,0 +1,18 @@
+import { buildMe, buildPage } from './builders';
+
+/** The responses of an active Premium account without data. A test overrides those it needs. */
+export const DEFAULT_RESPONSES = {
+  'GET /health': { status: 'ok' },
+  'POST /auth/refresh': { access_token: 'renewed-token' },
+  'DELETE /auth/session': undefined,
+  'PUT /push-tokens': undefined,
+  'GET /me': buildMe(),
+  'GET /messages': buildPage([]),
+  'GET /calls': buildPage([]),
+  'GET /calls/statistics': { days: [] },
+  'GET /callers': { numbers: [] },
+  'GET /greetings': buildPage([]),
+  'GET /groups': buildPage([]),
+  'GET /blocks': buildPage([]),
+  'GET /blocked-prefixes': buildPage([]),
+};
