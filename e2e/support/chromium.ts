@@ -1,0 +1,15 @@
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser'];
+
+export function findChromium(): string {
+  const candidatePaths = (process.env.PATH ?? '')
+    .split(delimiter)
+    .flatMap((directory) => EXECUTABLE_NAMES.map((name) => join(directory, name)));
+  const executablePath = process.env.CHROMIUM_PATH ?? candidatePaths.find(existsSync);
+  if (executablePath === undefined) {
+    throw new Error('Chromium is not on PATH; install it or set CHROMIUM_PATH.');
+  }
+  return executablePath;
+}

@@ -1,0 +1,25 @@
+import { test as baseTest, expect } from '@playwright/test';
+
+import { DevServer } from './DevServer';
+import { PreviewApp } from './PreviewApp';
+
+export { expect };
+
+export interface Fixtures {
+  app: PreviewApp;
+  server: DevServer;
+}
+
+export const test = baseTest.extend<Fixtures>({
+  server: async ({ request }, runTest) => {
+    const server = new DevServer(request);
+    await runTest(server);
+    await server.setTranscriptionFails(false);
+  },
+  app: async ({ page, server }, runTest) => {
+    const uncaughtErrors: Error[] = [];
+    page.on('pageerror', (error) => uncaughtErrors.push(error));
+    await runTest(new PreviewApp(page, server));
+    expect(uncaughtErrors).toEqual([]);
+  },
+});
