@@ -1,4 +1,5 @@
 import uuid
+from datetime import datetime
 
 from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
@@ -19,3 +20,5 @@ class PushToken(OwnedRow):
     token: Mapped[str] = mapped_column(unique=True)
     device: Mapped[str]
     platform: Mapped[DevicePlatform]
+    failed_at: Mapped[datetime | None]
+    """When a push to this device was last abandoned, for monitoring."""

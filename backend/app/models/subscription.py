@@ -20,7 +20,10 @@ class Subscription(Base):
     auto_renews: Mapped[bool] = mapped_column(default=False)
     store: Mapped[Store | None]
     source_transaction_id: Mapped[str | None]
+    fetched_at: Mapped[datetime | None]
+    """When the store was asked for the stored state."""
     next_refresh_at: Mapped[datetime | None] = mapped_column(index=True)
+    """None when the store is not polled."""
 
     @property
     def is_active(self) -> bool:
@@ -30,3 +33,13 @@ class Subscription(Base):
     @property
     def is_premium(self) -> bool:
         return self.is_active and self.plan in (Plan.PREMIUM_MONTH, Plan.PREMIUM_YEAR)
+
+
+class RetiredTransaction(Base):
+    """A purchase token that a plan change replaced. The store may still report it as active."""
+
+    __tablename__ = "retired_transactions"
+
+    store: Mapped[Store] = mapped_column(primary_key=True)
+    transaction_id: Mapped[str] = mapped_column(primary_key=True)
+    user_id: Mapped[UserId] = mapped_column(index=True)
