@@ -55,6 +55,12 @@ class Settings(DatabaseSettings):
     job_timeout_s: int = Field(default=120, gt=0)
     """Time limit of one attempt at a transcription or a push."""
 
+    # Shown on the legal pages.
+    operator_name: str
+    operator_address: str
+    operator_vat_number: str
+    operator_email: str
+
 
 class StorageSettings(BaseSettings):
     audio_storage_url: str = Field(pattern=r"^(file|s3)://")

@@ -1,0 +1,16 @@
+from alembic import context
+from sqlalchemy import NullPool, create_engine
+
+from app.config import DatabaseSettings
+from app.core.settings import load_settings
+from app.database import parse_database_url
+from app.models import Base
+
+database_url = (
+    context.config.attributes.get("database_url") or load_settings(DatabaseSettings).database_url
+)
+
+with create_engine(parse_database_url(database_url), poolclass=NullPool).connect() as connection:
+    context.configure(connection=connection, target_metadata=Base.metadata)
+    with context.begin_transaction():
+        context.run_migrations()

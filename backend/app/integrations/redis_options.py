@@ -1,0 +1,3 @@
+"""Client options that keep an unresponsive Redis from holding up a request."""
+
+REDIS_TIMEOUT_OPTIONS = {"socket_connect_timeout": 1.0, "socket_timeout": 1.0}

@@ -1,0 +1,7 @@
+from typing import Literal
+
+from app.schemas.common import ResponseSchema
+
+
+class Health(ResponseSchema):
+    status: Literal["ok"] = "ok"

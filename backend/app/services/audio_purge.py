@@ -1,0 +1,33 @@
+"""Removal of stored audio that no message or greeting refers to."""
+
+from datetime import timedelta
+from itertools import islice
+
+from sqlalchemy import delete, select, union_all
+
+from app.models import Greeting, Message, db
+from app.services.context import get_current_time, get_integrations
+
+# Audio is stored before its row is committed, so recent files are left alone.
+MIN_PURGE_AGE = timedelta(hours=1)
+PURGE_BATCH_SIZE = 1000
+
+
+def purge_deleted_audio() -> None:
+    """Covers deleted messages and accounts, replaced greetings and interrupted uploads."""
+    db.session.execute(delete(Message).where(Message.deleted_at.is_not(None)))
+    db.session.commit()
+
+    storage = get_integrations().audio_storage
+    cutoff = get_current_time() - MIN_PURGE_AGE
+    audio_keys = (audio.audio_key for audio in storage.list_audio() if audio.modified_at < cutoff)
+    while batch := set(islice(audio_keys, PURGE_BATCH_SIZE)):
+        storage.delete_audio(list(batch - _find_referenced_keys(batch)))
+
+
+def _find_referenced_keys(audio_keys: set[str]) -> set[str]:
+    statement = union_all(
+        select(Message.audio_key).where(Message.audio_key.in_(audio_keys)),
+        select(Greeting.audio_key).where(Greeting.audio_key.in_(audio_keys)),
+    )
+    return set(db.session.scalars(statement))
