@@ -3,7 +3,7 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
-import { View } from 'react-native';
+import { Animated, View } from 'react-native';
 
 import { createThemedStyles, useTheme } from '../theme';
 import { TabBarItem } from './TabBarItem';
@@ -12,13 +12,14 @@ export function FloatingTabBar({ state, descriptors, navigation, insets }: Botto
   const styles = useStyles();
   const { spacing } = useTheme();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
+  const tabOptions = state.routes.map((route) => descriptors[route.key]?.options);
 
   return (
     <View
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
       style={[styles.container, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}
     >
-      <View role="tablist" style={styles.bar}>
+      <Animated.View role="tablist" style={[styles.bar, tabOptions[state.index]?.tabBarStyle]}>
         {state.routes.map((route, index) => {
           const isSelected = index === state.index;
 
@@ -36,13 +37,13 @@ export function FloatingTabBar({ state, descriptors, navigation, insets }: Botto
           return (
             <TabBarItem
               key={route.key}
-              options={descriptors[route.key]?.options ?? {}}
+              options={tabOptions[index] ?? {}}
               isSelected={isSelected}
               onPress={handlePress}
             />
           );
         })}
-      </View>
+      </Animated.View>
     </View>
   );
 }

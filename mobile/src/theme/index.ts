@@ -6,6 +6,7 @@ export {
   fontWeights,
   gradientStops,
   MIN_TOUCH_TARGET,
+  PRESSED_OPACITY,
   type FontWeight,
   type TextVariant,
 } from './tokens';

@@ -1,6 +1,7 @@
 import { Platform, type TextStyle } from 'react-native';
 
 export const MIN_TOUCH_TARGET = 44;
+export const PRESSED_OPACITY = 0.65;
 
 export const spacing = {
   xs: 4,

@@ -15,6 +15,8 @@ export interface ListItemProps extends Partial<ControlProps> {
   title: string;
   titleColor?: ColorName;
   subtitle?: string;
+  /** Unlimited by default. */
+  subtitleLineCount?: number;
   leading?: ReactNode;
   /** Follows the title, and wraps below it when the row is narrow. */
   badge?: ReactNode;
@@ -29,6 +31,7 @@ export function ListItem({
   title,
   titleColor,
   subtitle,
+  subtitleLineCount,
   leading,
   badge,
   trailing,
@@ -51,7 +54,7 @@ export function ListItem({
           {badge}
         </View>
         {subtitle ? (
-          <Text variant="caption" color="textSecondary">
+          <Text variant="caption" color="textSecondary" numberOfLines={subtitleLineCount}>
             {subtitle}
           </Text>
         ) : null}

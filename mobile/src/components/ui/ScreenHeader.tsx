@@ -7,22 +7,24 @@ import { IconButton } from './IconButton';
 import { COMPACT_MAX_FONT_SCALE, Text } from './Text';
 
 interface ScreenHeaderProps {
-  /** Large and left-aligned without `onBack`; centred with it. */
+  /** Large and left-aligned on its own; centred beside `onBack` or `onClose`. */
   title?: string;
   onBack?: () => void;
+  onClose?: () => void;
   actions?: ReactNode;
   /** Content in the title's position, such as a step indicator or a search field. */
   children?: ReactNode;
 }
 
-export function ScreenHeader({ title, onBack, actions, children }: ScreenHeaderProps) {
+export function ScreenHeader({ title, onBack, onClose, actions, children }: ScreenHeaderProps) {
   const { t } = useTranslation('ui');
   const styles = useStyles();
-  const isTitleCentered = Boolean(title && onBack);
+  const isTitleCentered = Boolean(title && (onBack || onClose));
 
   return (
     <View style={styles.header}>
       {onBack && <IconButton icon="chevron-left" label={t('back')} onPress={onBack} />}
+      {onClose && <IconButton icon="close" label={t('close')} onPress={onClose} />}
       <View style={styles.content}>
         {title ? (
           <Text

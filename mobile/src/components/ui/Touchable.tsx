@@ -8,6 +8,7 @@ import {
 } from 'react-native';
 
 import { useServices } from '../../services/context';
+import { PRESSED_OPACITY } from '../../theme';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   role: Role;
@@ -41,6 +42,6 @@ export function Touchable({ role, onPress, disabled, style, ...pressableProps }:
 }
 
 const styles = StyleSheet.create({
-  pressed: { opacity: 0.65 },
+  pressed: { opacity: PRESSED_OPACITY },
   disabled: { opacity: 0.45 },
 });

@@ -1,0 +1,29 @@
+import type { Call, CallOutcome } from '../../api/calls';
+import { i18n } from '../../i18n';
+import type { Tone } from '../../theme';
+import { formatDuration } from '../../utils/date';
+import type { IconName } from '../ui';
+
+export const OUTCOME_ICONS: Record<CallOutcome, { icon: IconName; tone: Tone }> = {
+  message: { icon: 'voicemail', tone: 'primary' },
+  alert_only: { icon: 'bell-ring-outline', tone: 'info' },
+  blocked: { icon: 'cancel', tone: 'danger' },
+  hung_up: { icon: 'phone-hangup-outline', tone: 'neutral' },
+};
+
+/** Describes the outcome, with the message's duration or the block rule that matched. */
+export function describeOutcome(call: Call): string {
+  const t = i18n.getFixedT(null, 'calls');
+  if (call.block_rule) {
+    return t(`blockRules.${call.block_rule}`, {
+      attempt: call.block_attempt,
+      prefix: call.block_prefix?.replace(/^\+39(?=\d)/, ''),
+    });
+  }
+  if (call.outcome !== 'message') {
+    return t(`outcomes.${call.outcome}`);
+  }
+  return call.message
+    ? t('outcomes.message', { duration: formatDuration(call.message.duration_s) })
+    : t('outcomes.deletedMessage');
+}

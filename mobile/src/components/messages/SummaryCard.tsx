@@ -1,0 +1,83 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Me } from '../../api/me';
+import { useMe } from '../../hooks/me';
+import { useDailyUsage } from '../../hooks/useDailyUsage';
+import { createThemedStyles } from '../../theme';
+import { Button, GradientCard, Icon, Text } from '../ui';
+import { QuotaRing } from './QuotaRing';
+
+function getLineStatus(me: Me) {
+  if (me.subscription.status === 'expired') {
+    return 'expired';
+  }
+  return me.forwarding_verified ? 'active' : 'unverified';
+}
+
+export function SummaryCard() {
+  const { t } = useTranslation('messages');
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const lineStatus = getLineStatus(useMe());
+  const usage = useDailyUsage();
+  const isExpired = lineStatus === 'expired';
+
+  return (
+    <GradientCard style={styles.card}>
+      <View style={styles.texts}>
+        <View style={styles.status}>
+          <Icon
+            name="circle"
+            size={10}
+            color={lineStatus === 'active' ? 'gradientSuccess' : 'gradientWarning'}
+          />
+          <Text variant="bodySmall" color="onGradient" style={styles.statusLabel}>
+            {t(`summary.${lineStatus}`)}
+          </Text>
+        </View>
+        <Text variant="subheading" weight="bold" color="onGradient">
+          {isExpired
+            ? t('summary.expiredTitle')
+            : t('summary.answered', { count: usage.answered_call_count })}
+        </Text>
+        {isExpired && (
+          <>
+            <Text variant="bodySmall" color="onGradient">
+              {t('summary.expiredDescription')}
+            </Text>
+            <Button
+              label={t('summary.renew')}
+              variant="onGradient"
+              size="small"
+              onPress={() => navigation.navigate('Paywall')}
+              style={styles.renewButton}
+            />
+          </>
+        )}
+      </View>
+      {!isExpired && usage.message_limit !== null && (
+        <QuotaRing usedCount={usage.full_messages} limit={usage.message_limit} />
+      )}
+      {!isExpired && usage.message_limit === null && (
+        <View style={styles.emblem}>
+          <Icon name="voicemail" size={34} color="onGradient" />
+        </View>
+      )}
+    </GradientCard>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: 112 },
+  texts: { flex: 1, gap: spacing.xs },
+  status: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  statusLabel: { flex: 1 },
+  renewButton: { marginTop: spacing.sm },
+  emblem: {
+    padding: spacing.rowInset,
+    borderRadius: radii.card,
+    backgroundColor: colors.gradientTint,
+  },
+}));
