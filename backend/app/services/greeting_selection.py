@@ -1,8 +1,9 @@
 """Selection of the greeting that a caller hears."""
 
-import uuid
+from collections.abc import Iterable, Sequence
+from uuid import UUID
 
-from sqlalchemy import ColumnElement, or_, select
+from sqlalchemy import ColumnElement, func, or_, select
 
 from app.core.caller_identity import CallerIdentity
 from app.core.enums import GreetingKind
@@ -17,30 +18,41 @@ KIND_PRECEDENCE = (
 )
 
 
-def select_greeting(user_id: uuid.UUID, caller: CallerIdentity) -> Greeting | None:
-    """Return the first match in `KIND_PRECEDENCE`; among groups, the oldest greeting wins.
-
-    The plan is not checked: only a Premium account may use the result.
-    """
-    greetings = db.session.scalars(
-        select(Greeting)
-        .where(Greeting.user_id == user_id, Greeting.audio_key.is_not(None))
-        .where(or_(*_list_match_conditions(caller)))
-        .order_by(Greeting.created_at, Greeting.id)
-    )
-    return min(greetings, key=lambda greeting: KIND_PRECEDENCE.index(greeting.kind), default=None)
+def is_in_service(user_id: UUID) -> ColumnElement[bool]:
+    return (Greeting.user_id == user_id) & Greeting.audio_key.is_not(None)
 
 
-def _list_match_conditions(caller: CallerIdentity) -> list[ColumnElement[bool]]:
-    conditions = [Greeting.kind == GreetingKind.DEFAULT]
+def select_greeting(user_id: UUID, caller: CallerIdentity) -> Greeting | None:
+    """Return the matching greeting of highest precedence, without checking the plan."""
+    if caller.number and (greetings := load_number_greetings(user_id, [caller.number])):
+        return greetings[caller.number][0]
+    kinds = [GreetingKind.DEFAULT]
     if caller.is_withheld:
-        conditions.append(Greeting.kind == GreetingKind.PRIVATE)
+        kinds.append(GreetingKind.PRIVATE)
     if caller.is_foreign:
-        conditions.append(Greeting.kind == GreetingKind.FOREIGN)
-    if caller.number is not None:
-        membership = select(GroupMember).where(
-            GroupMember.group_id == Greeting.target_group_id,
-            GroupMember.number_e164 == caller.number,
-        )
-        conditions += [Greeting.target_number == caller.number, membership.exists()]
-    return conditions
+        kinds.append(GreetingKind.FOREIGN)
+    statement = select(Greeting).where(is_in_service(user_id), Greeting.kind.in_(kinds))
+    return next(iter(_sort_by_precedence(db.session.scalars(statement))), None)
+
+
+def load_number_greetings(user_id: UUID, numbers: Sequence[str]) -> dict[str, list[Greeting]]:
+    """Map each of `numbers` that has caller or group greetings to them, in order of precedence."""
+    is_member = GroupMember.number_e164.in_(numbers)
+    rows = db.session.execute(
+        select(func.coalesce(GroupMember.number_e164, Greeting.target_number), Greeting)
+        .select_from(Greeting)
+        .outerjoin(GroupMember, (GroupMember.group_id == Greeting.target_group_id) & is_member)
+        .where(is_in_service(user_id))
+        .where(or_(GroupMember.id.is_not(None), Greeting.target_number.in_(numbers)))
+    )
+    matches: dict[str, list[Greeting]] = {}
+    for number, greeting in rows:
+        matches.setdefault(number, []).append(greeting)
+    return {number: _sort_by_precedence(greetings) for number, greetings in matches.items()}
+
+
+def _sort_by_precedence(greetings: Iterable[Greeting]) -> list[Greeting]:
+    """Sort by `KIND_PRECEDENCE`; among group greetings, the oldest comes first."""
+    return sorted(
+        greetings, key=lambda item: (KIND_PRECEDENCE.index(item.kind), item.created_at, item.id)
+    )

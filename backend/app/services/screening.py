@@ -1,12 +1,13 @@
-"""The rules that reject a call. The caller of `screen_call` owns the transaction."""
+"""The rules that reject a call. Nothing here commits the transaction."""
 
-import uuid
 from dataclasses import dataclass
+from uuid import UUID
 
 from sqlalchemy import func, or_, select, update
 
 from app.core.caller_identity import CallerIdentity
 from app.core.enums import BlockReason, BlockRule, SubscriptionStatus
+from app.core.phone_numbers import normalize_phone_number
 from app.models import (
     BlockedPrefix,
     BlockEntry,
@@ -17,6 +18,7 @@ from app.models import (
     Subscription,
     db,
 )
+from app.services.greeting_selection import is_in_service
 
 MIN_SPAM_REPORT_COUNT = 5
 
@@ -32,7 +34,8 @@ class BlockMatch:
 def screen_call(profile: Profile, caller: CallerIdentity) -> BlockMatch | None:
     """Return the rule that rejects `caller`, if any, and count the attempt on its entry."""
     number = caller.number
-    if number is not None:
+    # A caller id that is not a phone number, such as 190, matches no entry.
+    if number is not None and normalize_phone_number(number) == number:
         if match := _match_blocked_number(profile.id, number):
             return match
         if _is_known_caller(profile.id, number):
@@ -46,7 +49,7 @@ def screen_call(profile: Profile, caller: CallerIdentity) -> BlockMatch | None:
     return None
 
 
-def _match_blocked_number(user_id: uuid.UUID, number: str) -> BlockMatch | None:
+def _match_blocked_number(user_id: UUID, number: str) -> BlockMatch | None:
     blocked_count = db.session.scalar(
         update(BlockEntry)
         .where(BlockEntry.user_id == user_id, BlockEntry.number_e164 == number)
@@ -56,7 +59,7 @@ def _match_blocked_number(user_id: uuid.UUID, number: str) -> BlockMatch | None:
     return BlockMatch(BlockRule.NUMBER, attempt_number=blocked_count) if blocked_count else None
 
 
-def _match_blocked_prefix(user_id: uuid.UUID, number: str) -> BlockMatch | None:
+def _match_blocked_prefix(user_id: UUID, number: str) -> BlockMatch | None:
     number_prefixes = [number[:length] for length in range(1, len(number) + 1)]
     longest_prefix = select(func.max(BlockedPrefix.prefix)).where(
         BlockedPrefix.user_id == user_id, BlockedPrefix.prefix.in_(number_prefixes)
@@ -71,18 +74,14 @@ def _match_blocked_prefix(user_id: uuid.UUID, number: str) -> BlockMatch | None:
     return BlockMatch(BlockRule.PREFIX, entry.prefix, entry.blocked_count) if entry else None
 
 
-def _is_known_caller(user_id: uuid.UUID, number: str) -> bool:
+def _is_known_caller(user_id: UUID, number: str) -> bool:
     """Return whether `number` is a group member or has its own greeting."""
     membership = (
         select(GroupMember)
         .join(Group)
         .where(Group.user_id == user_id, GroupMember.number_e164 == number)
     )
-    greeting = select(Greeting).where(
-        Greeting.user_id == user_id,
-        Greeting.target_number == number,
-        Greeting.audio_key.is_not(None),
-    )
+    greeting = select(Greeting).where(is_in_service(user_id), Greeting.target_number == number)
     return db.session.scalars(select(or_(membership.exists(), greeting.exists()))).one()
 
 

@@ -1,0 +1,88 @@
+"""The subscriber's groups of callers."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlalchemy import func, select
+
+from app.core.enums import Resource
+from app.core.errors import ConflictError, ErrorCode
+from app.core.phone_numbers import normalize_phone_number
+from app.models import Greeting, Group, GroupMember, Profile, db
+from app.services.access import get_owned_row, require_active_subscription
+from app.services.context import get_current_time
+from app.services.greeting_selection import is_in_service
+from app.services.group_members import RESOURCES_WITH_MEMBERS
+from app.services.pagination import Page, PageRequest, fetch_page
+from app.services.row_limits import MAX_GROUP_COUNT, require_capacity
+from app.services.transactions import commit_changes, lock_profile
+
+
+@dataclass(frozen=True)
+class GroupEntry:
+    group: Group
+    member_count: int
+    greeting_id: UUID | None
+
+
+def list_groups(profile: Profile, page_request: PageRequest, *, number: str) -> Page[GroupEntry]:
+    statement = select(Group).filter_by(user_id=profile.id)
+    if number:
+        statement = statement.join(GroupMember).where(
+            GroupMember.number_e164 == normalize_phone_number(number)
+        )
+    page = fetch_page(statement, Group.created_at, Group.id, page_request)
+    return Page(_describe_groups(profile.id, page.items), page.next_cursor)
+
+
+def create_group(profile: Profile, name: str) -> GroupEntry:
+    require_active_subscription(lock_profile(profile.id))
+    require_capacity(select(Group).filter_by(user_id=profile.id), MAX_GROUP_COUNT)
+    return _save_name(Group(user_id=profile.id, created_at=get_current_time()), name)
+
+
+def rename_group(profile: Profile, group_id: UUID, name: str) -> GroupEntry:
+    require_active_subscription(lock_profile(profile.id))
+    return _save_name(get_owned_row(Group, profile, group_id), name)
+
+
+def delete_group(profile: Profile, group_id: UUID) -> None:
+    """The database deletes the group's members and its greeting with it."""
+    require_active_subscription(lock_profile(profile.id))
+    db.session.delete(get_owned_row(Group, profile, group_id))
+    commit_changes(profile.id, Resource.GREETINGS, *RESOURCES_WITH_MEMBERS)
+
+
+def _save_name(group: Group, name: str) -> GroupEntry:
+    existing_id = db.session.scalar(
+        select(Group.id).where(
+            Group.user_id == group.user_id, func.lower(Group.name) == func.lower(name)
+        )
+    )
+    if existing_id not in (None, group.id):
+        raise ConflictError(
+            ErrorCode.DUPLICATE_GROUP_NAME, f"Group id={existing_id} has the same name"
+        )
+    group.name = name
+    db.session.add(group)
+    db.session.flush()
+    [entry] = _describe_groups(group.user_id, [group])
+    commit_changes(group.user_id, Resource.GROUPS)
+    return entry
+
+
+def _describe_groups(user_id: UUID, groups: Sequence[Group]) -> list[GroupEntry]:
+    count_rows = db.session.execute(
+        select(GroupMember.group_id, func.count())
+        .where(GroupMember.group_id.in_([group.id for group in groups]))
+        .group_by(GroupMember.group_id)
+    )
+    greeting_rows = db.session.execute(
+        select(Greeting.target_group_id, Greeting.id).where(is_in_service(user_id))
+    )
+    member_counts, greeting_ids = dict(count_rows.all()), dict(greeting_rows.all())
+    return [
+        GroupEntry(group, member_counts.get(group.id, 0), greeting_ids.get(group.id))
+        for group in groups
+    ]
