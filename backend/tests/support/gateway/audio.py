@@ -6,7 +6,7 @@ from typing import Literal, cast
 import av
 import numpy as np
 
-from gateway.media.pcm import SAMPLE_RATE_HZ, SAMPLE_TYPE, count_bytes, decode_wav
+from gateway.media.pcm import SAMPLE_RATE_HZ, SAMPLE_TYPE, count_bytes, decode_wav, split_frames
 
 PCMU = 0
 PCMA = 8
@@ -35,6 +35,16 @@ def decode_g711(payload: bytes, payload_type: int = PCMA) -> bytes:
 def quantize_audio(pcm: bytes, payload_type: int = PCMA) -> bytes:
     """Return the exact samples that `pcm` has after a lossless trip over a G.711 line."""
     return decode_g711(encode_g711(pcm, payload_type), payload_type)
+
+
+def find_changed_frames(expected_pcm: bytes, actual_pcm: bytes) -> set[int]:
+    """Return the indexes of the frames of `expected_pcm` that `actual_pcm` alters or lacks."""
+    actual_frames = split_frames(actual_pcm)
+    return {
+        index
+        for index, frame in enumerate(split_frames(expected_pcm))
+        if frame != next(actual_frames, None)
+    }
 
 
 def measure_similarity(expected_pcm: bytes, actual_pcm: bytes) -> float:

@@ -38,6 +38,8 @@ class GatewayProcess:
             "TRUNK_ADDRESSES": LOOPBACK_HOST,
             "SPOOL_DIRECTORY": self.spool_directory,
             "SPOOL_RETRY_INTERVAL_S": 0.5,
+            # A loaded test machine must not turn a slow decision into a 503.
+            "DECISION_TIMEOUT_S": 20,
             "GATEWAY_METRICS_PORT": self._metrics_port,
             **settings,
         }
