@@ -19,7 +19,7 @@ interface MessageRowProps {
 }
 
 /** A `MessageCard` with its swipe, long-press and screen-reader actions. */
-export const MessageRow = memo(function MessageRow({
+function UnmemoizedMessageRow({
   message,
   now,
   isReadOnly,
@@ -80,4 +80,6 @@ export const MessageRow = memo(function MessageRow({
       />
     </SwipeableRow>
   );
-});
+}
+
+export const MessageRow = memo(UnmemoizedMessageRow);

@@ -1,14 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { createThemedStyles, type Tone } from '../../theme';
 import { Button } from './Button';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
-
-const SHORT_SCREEN_HEIGHT = 700;
+import { useIsShortScreen } from './useIsShortScreen';
 
 interface EmptyStateProps {
   icon: IconName;
@@ -21,7 +19,7 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, tone, title, description, action, children }: EmptyStateProps) {
   const styles = useStyles();
-  const tileSize = useSafeAreaFrame().height < SHORT_SCREEN_HEIGHT ? 54 : 84;
+  const tileSize = useIsShortScreen() ? 54 : 84;
 
   return (
     <View style={styles.container}>

@@ -43,6 +43,7 @@ export { ToastHost } from './ToastHost';
 export { showToast } from './toastStore';
 export { Touchable } from './Touchable';
 export { useAndroidBack } from './useAndroidBack';
+export { useIsShortScreen } from './useIsShortScreen';
 export { useRefreshControl } from './useRefreshControl';
 export { useScreenPadding } from './useScreenPadding';
 export { Waveform } from './Waveform';
