@@ -15,7 +15,7 @@ ENGINE_OPTIONS = {
     "connect_args": {
         "connect_timeout": 3,
         "options": "-c timezone=UTC",
-        # Accounts differ greatly in size, so the generic plan of a prepared statement is often slow.
+        # Accounts differ greatly in size, so a prepared statement's generic plan is often slow.
         "prepare_threshold": None,
     },
 }

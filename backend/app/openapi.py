@@ -5,6 +5,7 @@ from copy import deepcopy
 from pathlib import Path
 from typing import Any
 
+import click
 from flask import Flask
 
 from app.api.authentication import authenticate_gateway, authenticate_subscriber
@@ -57,5 +58,15 @@ def _complete_operation(operation: dict[str, Any], app: Flask, blueprint_name: s
         operation["requestBody"] = {"required": True, "content": content}
 
 
+@click.command()
+@click.option("--check", is_flag=True, help="Fail if the file is stale instead of writing it.")
+def export_openapi_file(check: bool) -> None:
+    content = json.dumps(build_openapi_document(), indent=2, sort_keys=True) + "\n"
+    if not check:
+        OPENAPI_PATH.write_text(content)
+    elif OPENAPI_PATH.read_text() != content:
+        raise click.ClickException("openapi.json is stale; run `npm run generate:api`")
+
+
 if __name__ == "__main__":
-    OPENAPI_PATH.write_text(json.dumps(build_openapi_document(), indent=2, sort_keys=True) + "\n")
+    export_openapi_file()

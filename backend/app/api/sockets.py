@@ -6,9 +6,9 @@ from uuid import UUID
 from flask import Flask
 from flask_jwt_extended import decode_token
 from flask_jwt_extended.exceptions import JWTExtendedException
-from flask_socketio import ConnectionRefusedError as SocketRefusedError
 from flask_socketio import SocketIO, join_room
 from jwt import PyJWTError
+from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
 
 from app.config import Settings
 from app.core.errors import ErrorCode
@@ -22,7 +22,7 @@ MAX_PACKET_BYTES = 4096
 def create_socket_server(
     app: Flask, settings: Settings, async_mode: Literal["gevent", "threading"]
 ) -> SocketIO:
-    socket_server = SocketIO(
+    socket_server = SocketIO(  # type: ignore[call-arg]  # The stubs lack `transports`.
         app,
         async_mode=async_mode,
         message_queue=settings.redis_url,

@@ -1,7 +1,6 @@
 """Request validation and the OpenAPI description of each endpoint."""
 
 from collections.abc import Callable, Sequence
-from typing import Any, TypeVar
 
 from flask import Request, Response
 from pydantic import BaseModel, ValidationError
@@ -11,7 +10,8 @@ from spectree import SpecTree
 from app.core.errors import ErrorCode, FieldError, InvalidInputError
 from app.schemas.common import ErrorResponse
 
-ViewT = TypeVar("ViewT", bound=Callable[..., Any])
+View = Callable[..., BaseModel | tuple[BaseModel, int] | Response]
+FlaskView = Callable[..., Response]
 
 # Spectree describes only JSON. `app.openapi` adds these media types, by operation id.
 binary_request_types: dict[str, Sequence[str]] = {}
@@ -53,14 +53,14 @@ spec = SpecTree(
 
 def define_endpoint(
     returns: type[BaseModel] | str | None = None, *, status: int = 200, accepts: Sequence[str] = ()
-) -> Callable[[ViewT], ViewT]:
+) -> Callable[[View], FlaskView]:
     """Validate a view's `json` and `query` parameters and add the view to the OpenAPI file.
 
     `returns` is a response schema, a binary media type, or None for 204 No Content.
     `accepts` lists the media types of a binary request body.
     """
 
-    def decorate_view(view: ViewT) -> ViewT:
+    def decorate_view(view: View) -> FlaskView:
         responses: dict[str, type[BaseModel] | None]
         if returns is None:
             responses = {"HTTP_204": None}
@@ -72,7 +72,7 @@ def define_endpoint(
         if accepts:
             binary_request_types[view.__name__] = accepts
         has_json_body = "json" in view.__annotations__
-        validated_view: ViewT = spec.validate(
+        validated_view: FlaskView = spec.validate(
             resp=ResponseSpec(**responses),
             before=reject_invalid_json_request if has_json_body else reject_invalid_request,
             operation_id=view.__name__,

@@ -3,7 +3,7 @@
 from datetime import timedelta
 from itertools import islice
 
-from sqlalchemy import delete, select, union_all
+from sqlalchemy import CompoundSelect, delete, select, union_all
 
 from app.models import Greeting, Message, db
 from app.services.context import get_current_time, get_integrations
@@ -26,7 +26,7 @@ def purge_deleted_audio() -> None:
 
 
 def _find_referenced_keys(audio_keys: set[str]) -> set[str]:
-    statement = union_all(
+    statement: CompoundSelect[str] = union_all(
         select(Message.audio_key).where(Message.audio_key.in_(audio_keys)),
         select(Greeting.audio_key).where(Greeting.audio_key.in_(audio_keys)),
     )
