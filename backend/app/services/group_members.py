@@ -53,8 +53,11 @@ def add_members(profile: Profile, group_id: UUID, members: Sequence[NewMember]) 
     require_active_subscription(profile)
     labels_by_number = _normalize_members(members)
     group = get_owned_row(Group, lock_profile(profile.id), group_id)
-    for number in db.session.scalars(select(GroupMember.number_e164).filter_by(group_id=group.id)):
-        labels_by_number.pop(number, None)
+    existing_numbers = select(GroupMember.number_e164).where(
+        GroupMember.group_id == group.id, GroupMember.number_e164.in_(list(labels_by_number))
+    )
+    for number in db.session.scalars(existing_numbers):
+        del labels_by_number[number]
     added_count = len(labels_by_number)
     if added_count == 0:
         raise ConflictError(
