@@ -48,19 +48,11 @@ def test_speech_attenuated_by_30_db_is_not_cut(gateway, telephony_server):
 
 
 @pytest.mark.parametrize("silence_s", [30, 0], ids=["silence", "no more RTP"])
-def test_recording_stops_when_speech_ends_without_a_bye(
-    gateway, telephony_server, start_sipp, peer, silence_s
-):
+def test_recording_stops_when_speech_ends_without_a_bye(gateway, telephony_server, silence_s):
     speech = load_speech(duration_s=5)
-    g711_audio = encode_g711(speech + generate_silence(silence_s))
-    steps = [wait_for_resume(), stream_audio(duration_s=5), receive_bye()]
-    sipp = start_sipp(
-        gateway, exchange_invite(create_sdp(peer.port)), *steps, g711_audio=g711_audio
-    )
-    peer.wait_for_beep()
+    call = SpeechCall(speech + generate_silence(silence_s), sends_bye=False)
 
-    sipp.resume_scenario()
-    sipp.wait_for_success()
+    place_speech_call(gateway.sip_port, call)
 
     assert telephony_server.wait_for_recording().startswith(quantize_audio(speech))
     assert gateway.read_metric("recordings_total", stop_reason="silence") == 1

@@ -73,7 +73,7 @@ def test_called_number_can_come_from_the_to_header(start_gateway, telephony_serv
     gateway = start_gateway(CALLED_NUMBER_SOURCE="to")
     headers = {"To": f"<sip:{SERVICE_NUMBER}@[remote_ip]>"}
 
-    run_sipp(gateway, exchange_invite(headers=headers), send_bye(), called_number="account")
+    run_sipp(gateway, exchange_invite(headers=headers), send_bye(), called_numbers=["account"])
 
     assert telephony_server.calls[0]["called_number"] == SERVICE_NUMBER
 

@@ -42,11 +42,11 @@ class Sipp:
         gateway_port: int | None,
         steps: Sequence[str],
         *,
-        called_number: str = SERVICE_NUMBER,
+        called_numbers: Sequence[str] = (SERVICE_NUMBER,),
         caller_number: str = CALLER_NUMBER,
         g711_audio: bytes = b"",
         call_count: int = 1,
-        calls_per_second: int = 20,
+        calls_per_second: float = 20,
         host: str = LOOPBACK_HOST,
     ) -> None:
         self.port = find_free_port(socket.SOCK_DGRAM)
@@ -55,6 +55,7 @@ class Sipp:
         self._temporary_directory = tempfile.TemporaryDirectory(prefix="sipp-")
         self._directory = Path(self._temporary_directory.name)
         (self._directory / AUDIO_FILE_NAME).write_bytes(g711_audio)
+        (self._directory / "called.csv").write_text("\n".join(["SEQUENTIAL", *called_numbers, ""]))
         (self._directory / "messages.log").touch()
         (self._directory / "scenario.xml").write_text(
             "\n".join(['<?xml version="1.0"?>', '<scenario name="test">', *steps, "</scenario>"]),
@@ -66,7 +67,7 @@ class Sipp:
             *("-sf", "scenario.xml", "-nostdin", "-trace_msg", "-message_file", "messages.log"),
             *("-bind_local", "-i", host, "-p", str(self.port), "-mi", host, "-ci", host),
             *("-mp", str(find_free_port(socket.SOCK_DGRAM))),
-            *("-s", called_number, "-key", "caller", caller_number),
+            *("-inf", "called.csv", "-key", "caller", caller_number),
             *("-cid_str", f"{self._call_id_prefix}-%u"),
             *("-m", str(call_count), "-l", str(call_count), "-r", str(calls_per_second)),
         ]

@@ -25,6 +25,7 @@ class SpeechCall:
     caller_number: str = scenario.CALLER_NUMBER
     headers: dict[str, str] | None = None
     payload_type: int = PCMA
+    sends_bye: bool = True
 
 
 @contextmanager
@@ -37,12 +38,12 @@ def start_speech_call(gateway_port: int, call: SpeechCall) -> Iterator[tuple[Sip
             scenario.exchange_invite(offer, headers=call.headers),
             scenario.wait_for_resume(),
             scenario.stream_audio(duration_s + HANG_UP_DELAY_S, call.payload_type),
-            scenario.send_bye(),
+            scenario.send_bye() if call.sends_bye else scenario.receive_bye(),
         ]
         with Sipp(
             gateway_port,
             steps,
-            called_number=call.called_number,
+            called_numbers=[call.called_number],
             caller_number=call.caller_number,
             g711_audio=encode_g711(call.speech, call.payload_type),
         ) as sipp:
