@@ -1,18 +1,21 @@
 import { useEffect } from 'react';
 
-import { startSetup, useSetupStore } from '../store/setup';
+import { clearDialledConditions, openWizard, useSetupStore } from '../store/setup';
 import { useMe } from './me';
 
-/** The wizard opens for an account without a service number and stays open until `endSetup`. */
+/** The wizard opens for an account without a complete line and stays open until `closeWizard`. */
 export function useIsSetupOpen(): boolean {
-  const needsServiceNumber = useMe().service_number === null;
+  const { phone_e164, service_number } = useMe();
+  const isLineIncomplete = phone_e164 === null || service_number === null;
   const isInProgress = useSetupStore((state) => state.isInProgress);
 
   useEffect(() => {
-    if (needsServiceNumber) {
-      startSetup();
+    if (isLineIncomplete) {
+      // Codes dialled earlier contain a service number that has since been released.
+      clearDialledConditions();
+      openWizard();
     }
-  }, [needsServiceNumber]);
+  }, [isLineIncomplete]);
 
-  return needsServiceNumber || isInProgress;
+  return isLineIncomplete || isInProgress;
 }

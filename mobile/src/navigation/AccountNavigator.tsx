@@ -5,6 +5,7 @@ import { meQueryOptions } from '../hooks/me';
 import { usePushRegistration, usePushRouting, useUnreadBadge } from '../hooks/push';
 import { useIsSetupOpen } from '../hooks/useIsSetupOpen';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
+import { usePurchaseRecovery } from '../hooks/usePurchaseRecovery';
 import { useServerRecovery } from '../hooks/useServerRecovery';
 import { AccountLoadingScreen } from '../screens/auth/AccountLoadingScreen';
 import { messagesScreens } from './messagesScreens';
@@ -20,6 +21,7 @@ function AccountStack() {
   const isSetupOpen = useIsSetupOpen();
   usePushRouting(!isSetupOpen);
   useUnreadBadge();
+  usePurchaseRecovery();
 
   return (
     <RootStack>

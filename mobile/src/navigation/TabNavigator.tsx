@@ -8,6 +8,7 @@ import { Icon, type IconName } from '../components/ui';
 import { useMe } from '../hooks/me';
 import { CallsScreen } from '../screens/calls/CallsScreen';
 import { MessagesScreen } from '../screens/messages/MessagesScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { FloatingTabBar } from './FloatingTabBar';
 import type { TabParamList } from './types';
 
@@ -57,6 +58,11 @@ export function TabNavigator() {
         name="Calls"
         component={CallsScreen}
         options={createTabOptions(t('calls'), 'phone-outline', 'phone')}
+      />
+      <Tab.Screen
+        name="Settings"
+        component={SettingsScreen}
+        options={createTabOptions(t('settings'), 'cog-outline', 'cog')}
       />
     </Tab.Navigator>
   );

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { EmptyState, Screen } from '../../components/ui';
 
@@ -6,12 +7,12 @@ export function UnsupportedDeviceScreen() {
   const { t } = useTranslation('setup');
 
   return (
-    <Screen>
-      <EmptyState
-        icon="cellphone"
-        title={t('unsupportedDevice.title')}
-        description={t('unsupportedDevice.description')}
-      />
+    <Screen contentStyle={styles.content}>
+      <EmptyState icon="cellphone" {...t('unsupportedDevice', { returnObjects: true })} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { width: '100%', maxWidth: 440, alignSelf: 'center' },
+});

@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
+
+import type { Network } from '../../api/line';
+import type { LineForm } from '../../hooks/useLineForm';
+import { createThemedStyles } from '../../theme';
+import { FieldError, FilterChip, PhoneNumberField, SectionTitle } from '../ui';
+import { DelayedNetworkNotice } from './DelayedNetworkNotice';
+
+const NETWORKS: Network[] = ['tim', 'vodafone', 'wind_tre', 'iliad', 'other'];
+
+export function LineFields({ form }: { form: LineForm }) {
+  const { t } = useTranslation('setup');
+  const styles = useStyles();
+
+  function selectNetwork(network: Network) {
+    // The iOS phone keypad has no key that closes it, and it would cover the notice.
+    Keyboard.dismiss();
+    form.changeNetwork(network);
+  }
+
+  return (
+    <>
+      <PhoneNumberField
+        label={t('line.number')}
+        value={form.numberText}
+        error={form.numberError}
+        onChangeText={form.changeNumberText}
+      />
+      <SectionTitle title={t('line.network')} />
+      <View role="radiogroup" aria-label={t('line.network')} style={styles.networks}>
+        {NETWORKS.map((network) => (
+          <FilterChip
+            key={network}
+            label={t(`networks.${network}`)}
+            selected={network === form.network}
+            onPress={() => selectNetwork(network)}
+          />
+        ))}
+      </View>
+      {form.networkError !== null && <FieldError message={form.networkError} />}
+      <DelayedNetworkNotice network={form.network} />
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  networks: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+}));

@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { LineStatusRow } from '../../components/settings/LineStatusRow';
+import { SettingsRow } from '../../components/settings/SettingsRow';
+import { DelayedNetworkNotice } from '../../components/setup/DelayedNetworkNotice';
+import { ForwardingDiagram } from '../../components/setup/ForwardingDiagram';
+import { Banner, RowGroup, Screen, ScreenHeader, Text } from '../../components/ui';
+import { useMe, useRights } from '../../hooks/me';
+import type { ScreenProps } from '../../navigation/types';
+
+export function LineScreen({ navigation }: ScreenProps<'Line'>) {
+  const { t } = useTranslation('settings', { keyPrefix: 'line' });
+  const { network } = useMe();
+  const { isActive } = useRights();
+
+  return (
+    <Screen header={<ScreenHeader title={t('title')} onBack={navigation.goBack} />}>
+      <OfflineBanner />
+      {!isActive && (
+        <Banner
+          icon="calendar-remove-outline"
+          message={t('expired.message')}
+          action={{ label: t('expired.action'), onPress: () => navigation.navigate('Paywall') }}
+        />
+      )}
+      <ForwardingDiagram />
+      <RowGroup>
+        <LineStatusRow />
+      </RowGroup>
+      <DelayedNetworkNotice network={network} />
+      <RowGroup>
+        <SettingsRow
+          icon="phone-check-outline"
+          tone="success"
+          {...t('test', { returnObjects: true })}
+          disabled={!isActive}
+          onPress={() => navigation.navigate('ForwardingTest')}
+        />
+        <SettingsRow
+          icon="dialpad"
+          {...t('codes', { returnObjects: true })}
+          disabled={!isActive}
+          onPress={() => navigation.navigate('ForwardingCodes')}
+        />
+        <SettingsRow
+          icon="sim-outline"
+          tone="info"
+          {...t('edit', { returnObjects: true })}
+          disabled={!isActive}
+          onPress={() => navigation.navigate('EditLine')}
+        />
+      </RowGroup>
+      <Text variant="caption" color="textSecondary" align="center">
+        {t('advice')}
+      </Text>
+    </Screen>
+  );
+}
