@@ -9,6 +9,8 @@ import phonenumbers
 from app.core.phone_numbers import ITALIAN_PREFIX, normalize_phone_number, remove_separators
 
 CELL_DELIMITERS = re.compile(r"""[,;|\t"'=]""")
+# Without its separators, 05/01/2027 is a valid landline number.
+DATE_CELL = re.compile(r"\d{1,2}[./-]\d{1,2}[./-](20)?\d{2}")
 NUMERIC_CELL_START = re.compile(r"\+?\d")
 
 
@@ -27,7 +29,11 @@ def parse_number_list(lines: Iterable[str]) -> NumberList:
     """Read one E.164 number from each line, in whichever column it is."""
     number_list = NumberList()
     for line_number, line in enumerate(lines, start=1):
-        cells = [remove_separators(cell) for cell in CELL_DELIMITERS.split(line)]
+        cells = [
+            remove_separators(cell)
+            for cell in CELL_DELIMITERS.split(line)
+            if not DATE_CELL.fullmatch(cell.strip())
+        ]
         numbers = {number for cell in cells if (number := _parse_cell(cell))}
         if len(numbers) == 1:
             number_list.numbers.extend(numbers)

@@ -15,6 +15,7 @@ from app.core.number_lists import NumberListError, parse_number_list
         '="0255500100"',
         "17;Milano;02/55500100;1,50",
         "Milano\t0255500100",
+        "0255500100;05/01/2027",
     ],
 )
 def test_number_is_read_in_any_notation_and_column(line):
@@ -22,7 +23,9 @@ def test_number_is_read_in_any_notation_and_column(line):
 
 
 def test_titles_and_headers_are_reported_as_skipped():
-    number_list = parse_number_list(["Lotto 3", "", "numero;città", "0255500100;Milano", ";"])
+    number_list = parse_number_list(
+        ["Esportato il;05.01.2027", "", "numero;città", "0255500100;Milano", ";"]
+    )
 
     assert number_list.skipped_line_numbers == [1, 3]
 
