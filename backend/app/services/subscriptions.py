@@ -82,7 +82,7 @@ def _claim_due_purchase() -> tuple[Store, str] | None:
     now = get_current_time()
     subscription = db.session.scalar(
         select(Subscription)
-        .where(Subscription.next_refresh_at <= now)
+        .where(Subscription.next_refresh_at <= now, Subscription.source_transaction_id.is_not(None))
         .order_by(Subscription.next_refresh_at)
         .limit(1)
         .with_for_update(skip_locked=True)
