@@ -21,7 +21,7 @@
       {% for endpoint, label in [
         ("legal.get_terms", "Termini"),
         ("legal.get_privacy_policy", "Privacy"),
-        ("legal.get_deletion_instructions", "Elimina account"),
+        ("legal.get_deletion_instructions", "Eliminazione"),
       ] %}
         <a href="{{ url_for(endpoint) }}" {% if endpoint == request.endpoint %}aria-current="page"{% endif %}>{{ label }}</a>
       {% endfor %}

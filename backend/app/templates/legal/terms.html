@@ -7,7 +7,7 @@
   <section>
     <h2>Il servizio</h2>
     <p>
-      Rispondo è offerto da {{ operator_name }}. Risponde alle chiamate che inoltri al tuo numero
+      Rispondo, offerto da {{ operator_name }}, risponde alle chiamate che inoltri al tuo numero
       di servizio, registra e trascrive i messaggi e rifiuta i numeri che blocchi.
     </p>
     <p>
