@@ -6,6 +6,7 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 from app.api.authentication import jwt_manager
 from app.api.blueprints import BLUEPRINTS
 from app.api.errors import register_error_handlers
+from app.api.json_provider import StrictJsonProvider
 from app.api.rate_limits import limiter
 from app.api.request_hooks import register_request_hooks
 from app.cli import COMMAND_GROUPS
@@ -22,6 +23,7 @@ MAX_BODY_BYTES = 1024 * 1024
 
 def create_app(settings: Settings, integrations: Integrations) -> Flask:
     app = Flask("app", static_folder=None)
+    app.json = StrictJsonProvider(app)
     app.extensions["settings"] = settings
     app.extensions["integrations"] = integrations
     app.config.update(

@@ -18,7 +18,7 @@ from app.services.context import get_settings
 # A private-use character, which no transcript contains.
 MATCH_DELIMITER = "\ue000"
 HEADLINE_OPTIONS = f"HighlightAll=true, StartSel={MATCH_DELIMITER}, StopSel={MATCH_DELIMITER}"
-EXCERPT_LEADING_WORD_COUNT = 3
+EXCERPT_LEADING_WORD_COUNT = 2
 
 
 @dataclass(frozen=True)
