@@ -25,7 +25,6 @@ export function useStartup(services: Services): boolean {
     const subscriptions = [
       persistStore(usePreferencesStore, services.offlineCache, 'preferences'),
       persistStore(useSetupStore, services.offlineCache, 'setup'),
-      persistSession(services),
       useConnectionStore.subscribe((state) => onlineManager.setOnline(selectIsOnline(state))),
       services.connectivity.onChange(setHasNetwork),
       subscribeToAppState(),
@@ -33,6 +32,12 @@ export function useStartup(services: Services): boolean {
     restoreSession(services).then(() => setIsReady(true));
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());
   }, [services]);
+
+  useEffect(() => {
+    if (isReady) {
+      return persistSession(services);
+    }
+  }, [isReady, services]);
 
   return isReady;
 }
