@@ -33,7 +33,8 @@ export default defineConfig({
     },
   },
   projects: [
-    { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },
+    { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts', testIgnore: 'sip/**' },
+    { name: 'sip', testDir: 'e2e/sip' },
     {
       name: 'screenshots',
       testDir: 'e2e/screenshots',
@@ -53,7 +54,7 @@ export default defineConfig({
     {
       // A build loads faster than the dev server's modules and does not reload on a file change.
       name: 'preview',
-      command: 'npx vite build mobile/dev/preview && npx vite preview mobile/dev/preview',
+      command: 'npx vite build mobile/dev/preview --logLevel error && npx vite preview mobile/dev/preview',
       url: `${previewUrl}/preview/`,
       env: serverEnvironment,
       timeout: 180_000,

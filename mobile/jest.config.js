@@ -14,6 +14,8 @@ module.exports = {
   testMatch: ['**/*.test.{js,ts,tsx}'],
   // The first render of a file transpiles React Native's lazily required modules.
   testTimeout: 60_000,
+  // StatusBar clears its last immediate in the next test. A fake one would stall Node's queue.
+  fakeTimers: { doNotFake: ['setImmediate', 'clearImmediate'] },
   transform: {
     '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
   },
