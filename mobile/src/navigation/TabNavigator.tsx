@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Icon, type IconName } from '../components/ui';
 import { useMe } from '../hooks/me';
 import { CallsScreen } from '../screens/calls/CallsScreen';
+import { GreetingsScreen } from '../screens/greetings/GreetingsScreen';
 import { MessagesScreen } from '../screens/messages/MessagesScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { FloatingTabBar } from './FloatingTabBar';
@@ -58,6 +59,11 @@ export function TabNavigator() {
         name="Calls"
         component={CallsScreen}
         options={createTabOptions(t('calls'), 'phone-outline', 'phone')}
+      />
+      <Tab.Screen
+        name="Greetings"
+        component={GreetingsScreen}
+        options={createTabOptions(t('greetings'), 'microphone-outline', 'microphone')}
       />
       <Tab.Screen
         name="Settings"

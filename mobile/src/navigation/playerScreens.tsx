@@ -1,10 +1,21 @@
+import type { GreetingTarget } from '../api/greetings';
+import { MessageDetailScreen } from '../screens/detail/MessageDetailScreen';
+import { GreetingEditorScreen } from '../screens/greetings/GreetingEditorScreen';
+import { Stack } from './Stack';
+
 export type PlayerParamList = {
   MessageDetail: { messageId: string };
-  GreetingEditor: {
-    kind: 'default' | 'private' | 'foreign' | 'group' | 'caller';
-    targetGroupId?: string;
-    targetNumber?: string;
-  };
+  GreetingEditor: GreetingTarget;
 };
 
-export const playerScreens = <></>;
+export const playerScreens = (
+  <>
+    {/* `getId` lets a push open one message above another. */}
+    <Stack.Screen
+      name="MessageDetail"
+      component={MessageDetailScreen}
+      getId={({ params }) => params.messageId}
+    />
+    <Stack.Screen name="GreetingEditor" component={GreetingEditorScreen} />
+  </>
+);

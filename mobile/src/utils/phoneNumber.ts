@@ -39,3 +39,8 @@ export function formatPhoneNumber(number: string): string {
 export function formatInternationalNumber(number: string): string {
   return parsePhoneNumberFromString(number)?.formatInternational() ?? number;
 }
+
+/** A caller id can be any text. A short code such as `190` is dialable. */
+export function isDialableNumber(number: string): boolean {
+  return /^\+?\d+$/.test(number);
+}

@@ -1,0 +1,16 @@
+import type { Group } from '../../api/groups';
+
+let lastIndex = 0;
+
+/** Builds a group with a unique id and no greeting. */
+export function buildGroup(overrides: Partial<Group> = {}): Group {
+  lastIndex += 1;
+  return {
+    id: `group-${lastIndex}`,
+    name: 'Famiglia',
+    member_count: 2,
+    greeting_id: null,
+    created_at: '2026-12-01T09:00:00Z',
+    ...overrides,
+  };
+}

@@ -1,0 +1,126 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { createMessageSource } from '../../api/audioSources';
+import type { MessageDetail } from '../../api/messages';
+import { useRights } from '../../hooks/me';
+import { useCaller } from '../../hooks/useCaller';
+import { useDialler } from '../../hooks/useDialler';
+import { usePlayback } from '../../hooks/usePlayback';
+import { createThemedStyles } from '../../theme';
+import { formatDateTime } from '../../utils/date';
+import { isDialableNumber } from '../../utils/phoneNumber';
+import { CallerHeading } from '../caller/CallerHeading';
+import { OfflineBanner } from '../OfflineBanner';
+import { PlayerCard } from '../player/PlayerCard';
+import { Banner, Button, IconButton, Screen, ScreenHeader, useIsShortScreen } from '../ui';
+import { MessageActions } from './MessageActions';
+import { ShareMessageButton } from './ShareMessageButton';
+import { TranscriptCard } from './TranscriptCard';
+import { useTranscriptScroll, type ScrollEvent } from './useTranscriptScroll';
+
+/** Beyond this scroll offset the caller's name is out of view, so the header shows it. */
+const HEADER_TITLE_OFFSET = 110;
+const PLAYER_CHILD_INDEX = 1;
+
+interface MessageViewProps {
+  message: MessageDetail;
+  /** When `message` was last fetched. */
+  updatedAt: number;
+}
+
+export function MessageView({ message, updatedAt }: MessageViewProps) {
+  const { t } = useTranslation('detail');
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const isShortScreen = useIsShortScreen();
+  const { isActive } = useRights();
+  const { dial } = useDialler();
+  const caller = useCaller(message);
+  const playback = usePlayback(createMessageSource(message));
+  const scroll = useTranscriptScroll();
+  const [hasHeaderTitle, setHasHeaderTitle] = useState(false);
+  const { number, displayName } = caller;
+
+  function handleScroll(event: ScrollEvent) {
+    scroll.handleScroll(event);
+    setHasHeaderTitle(event.nativeEvent.contentOffset.y > HEADER_TITLE_OFFSET);
+  }
+
+  const header = (
+    <ScreenHeader
+      title={hasHeaderTitle ? displayName : undefined}
+      onBack={navigation.goBack}
+      actions={
+        <>
+          {number !== null && (
+            <IconButton
+              icon="history"
+              label={t('actions.history')}
+              onPress={() => navigation.navigate('CallerHistory', { number })}
+            />
+          )}
+          <ShareMessageButton message={message} callerName={displayName} />
+        </>
+      }
+    />
+  );
+  const actions = isActive && <MessageActions message={message} />;
+  const footer = (
+    <>
+      {!isShortScreen && actions}
+      {number !== null && isDialableNumber(number) && (
+        <Button icon="phone" label={t('actions.callBack')} onPress={() => dial(number)} />
+      )}
+    </>
+  );
+
+  return (
+    <Screen scrollable={false} header={header} footer={footer}>
+      <View ref={scroll.viewportRef} collapsable={false} style={styles.viewport}>
+        <ScrollView
+          ref={scroll.scrollViewRef}
+          stickyHeaderIndices={[PLAYER_CHILD_INDEX]}
+          scrollEventThrottle={16}
+          onScroll={handleScroll}
+          onScrollBeginDrag={scroll.handleDragStart}
+          onScrollEndDrag={scroll.handleDragEnd}
+        >
+          <View style={styles.section}>
+            <CallerHeading caller={caller} detail={formatDateTime(message.started_at)} />
+            <OfflineBanner updatedAt={updatedAt} />
+            {!isActive && (
+              <Banner
+                icon="lock-outline"
+                message={t('expired.message')}
+                action={{
+                  label: t('expired.action'),
+                  onPress: () => navigation.navigate('Paywall'),
+                }}
+              />
+            )}
+          </View>
+          <View onLayout={scroll.handlePlayerLayout} style={[styles.section, styles.player]}>
+            <PlayerCard message={message} playback={playback} />
+          </View>
+          <View style={styles.section}>
+            <TranscriptCard
+              message={message}
+              playback={playback}
+              onCurrentWordChange={scroll.scrollToWord}
+            />
+            {isShortScreen && actions}
+          </View>
+        </ScrollView>
+      </View>
+    </Screen>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, spacing }) => ({
+  viewport: { flex: 1 },
+  section: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
+  player: { backgroundColor: colors.background },
+}));

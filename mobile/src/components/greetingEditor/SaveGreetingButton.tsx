@@ -1,0 +1,47 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { GreetingDraft, GreetingTarget } from '../../api/greetings';
+import { useSaveGreeting } from '../../hooks/greetings';
+import { useServices } from '../../services/context';
+import { getErrorMessage } from '../../utils/errorMessage';
+import { Button, FieldError, showToast } from '../ui';
+
+interface SaveGreetingButtonProps {
+  target: GreetingTarget;
+  /** Null disables the button. */
+  draft: GreetingDraft | null;
+  onSaved: () => void;
+}
+
+/** A failure stays on screen until the draft changes. */
+export function SaveGreetingButton({ target, draft, onSaved }: SaveGreetingButtonProps) {
+  const { t } = useTranslation('greetings', { keyPrefix: 'editor' });
+  const { haptics } = useServices();
+  const { mutate, reset, error, isPending } = useSaveGreeting(target);
+  const draftContent = draft?.source === 'synthetic' ? draft.text.tts_text : draft?.recording;
+
+  useEffect(() => reset(), [draftContent, reset]);
+
+  function saveDraft(validDraft: GreetingDraft) {
+    mutate(validDraft, {
+      onSuccess: () => {
+        showToast(t('saved'), 'success');
+        onSaved();
+      },
+      onError: () => haptics.trigger('error'),
+    });
+  }
+
+  return (
+    <>
+      {error && <FieldError message={getErrorMessage(error)} align="center" />}
+      <Button
+        label={t('save')}
+        disabled={draft === null}
+        loading={isPending}
+        onPress={() => draft && saveDraft(draft)}
+      />
+    </>
+  );
+}
