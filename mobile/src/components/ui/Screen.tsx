@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -24,6 +24,7 @@ interface ScreenProps {
   underStatusBar?: boolean;
   onRefresh?: () => Promise<unknown>;
   contentStyle?: StyleProp<ViewStyle>;
+  scrollViewRef?: Ref<ScrollView>;
   children: ReactNode;
 }
 
@@ -34,6 +35,7 @@ export function Screen({
   underStatusBar = false,
   onRefresh,
   contentStyle,
+  scrollViewRef,
   children,
 }: ScreenProps) {
   const styles = useStyles();
@@ -55,6 +57,7 @@ export function Screen({
       {header}
       {scrollable ? (
         <ScrollView
+          ref={scrollViewRef}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
           contentContainerStyle={[
