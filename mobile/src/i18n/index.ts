@@ -8,6 +8,7 @@ import auth from './it/auth.json';
 import blocks from './it/blocks.json';
 import calls from './it/calls.json';
 import common from './it/common.json';
+import contacts from './it/contacts.json';
 import detail from './it/detail.json';
 import errors from './it/errors.json';
 import greetings from './it/greetings.json';
@@ -15,6 +16,7 @@ import groups from './it/groups.json';
 import messages from './it/messages.json';
 import notifications from './it/notifications.json';
 import paywall from './it/paywall.json';
+import screening from './it/screening.json';
 import settings from './it/settings.json';
 import setup from './it/setup.json';
 import ui from './it/ui.json';
@@ -24,6 +26,7 @@ const namespaces = {
   blocks,
   calls,
   common,
+  contacts,
   detail,
   errors,
   greetings,
@@ -31,6 +34,7 @@ const namespaces = {
   messages,
   notifications,
   paywall,
+  screening,
   settings,
   setup,
   ui,

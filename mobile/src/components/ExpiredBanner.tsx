@@ -1,0 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { useRights } from '../hooks/me';
+import { Banner } from './ui';
+
+/** Leads to the paywall. Renders nothing while the subscription is active. */
+export function ExpiredBanner({ message }: { message: string }) {
+  const { t } = useTranslation('messages');
+  const navigation = useNavigation();
+  const { isActive } = useRights();
+
+  if (isActive) {
+    return null;
+  }
+  return (
+    <Banner
+      icon="lock-outline"
+      message={message}
+      action={{ label: t('summary.renew'), onPress: () => navigation.navigate('Paywall') }}
+    />
+  );
+}

@@ -1,0 +1,34 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { createThemedStyles } from '../theme';
+import { ScreenList, type ScreenListProps } from './ScreenList';
+import { RowGroupCell } from './ui';
+
+interface RowListProps<Item> extends Omit<ScreenListProps<Item>, 'renderItem'> {
+  data: Item[];
+  renderRow: (item: Item) => ReactElement;
+  header?: ReactNode;
+}
+
+/** A `ScreenList` whose rows form one card. */
+export function RowList<Item>({ renderRow, header, ...listProps }: RowListProps<Item>) {
+  const styles = useStyles();
+  const lastIndex = listProps.data.length - 1;
+
+  return (
+    <ScreenList
+      renderItem={({ item, index }) => (
+        <RowGroupCell isFirst={index === 0} isLast={index === lastIndex}>
+          {renderRow(item)}
+        </RowGroupCell>
+      )}
+      ListHeaderComponent={<View style={styles.header}>{header}</View>}
+      {...listProps}
+    />
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  header: { gap: spacing.md, paddingBottom: spacing.md },
+}));
