@@ -2,6 +2,7 @@
 
 import json
 import re
+from contextlib import contextmanager
 
 from cryptography.hazmat.primitives import serialization
 from pytest_httpserver import HTTPServer
@@ -48,6 +49,14 @@ class LocalServer:
     def stop_listening(self):
         if self._server.is_running():
             self._server.stop()
+
+    @contextmanager
+    def simulate_outage(self, status_code):
+        self.outage_status_code = status_code
+        try:
+            yield
+        finally:
+            self.outage_status_code = None
 
     def add_route(self, method, path_pattern, handler):
         """Call `handler(request, *groups)` for each request whose path matches `path_pattern`."""
