@@ -8,7 +8,7 @@ import { navigationRef } from '../navigation/navigationRef';
 import { useServices } from '../services/context';
 import type { PushEvent } from '../services/types';
 import { useSessionStore } from '../store/session';
-import { useMe } from './me';
+import { meQueryOptions, useMe } from './me';
 
 /**
  * Sends the push token once for each session and token. As a query, a failed registration is
@@ -36,13 +36,15 @@ export function usePushRegistration(): void {
   });
 }
 
+/** Sets the badge after every refetch, because a push changes it while the app is suspended. */
 export function useUnreadBadge(): void {
   const { crashReporter, push } = useServices();
   const unreadCount = useMe().unread_message_count;
+  const { dataUpdatedAt } = useQuery(meQueryOptions);
 
   useEffect(() => {
     push.setBadgeCount(unreadCount).catch((error: Error) => crashReporter.recordError(error));
-  }, [crashReporter, push, unreadCount]);
+  }, [crashReporter, dataUpdatedAt, push, unreadCount]);
 }
 
 function openPushTarget({ kind, messageId }: PushEvent): void {

@@ -28,6 +28,12 @@ interface RenderOptions extends FakeSettings {
   route?: Route;
 }
 
+// React Navigation and FlashList set state from their own timers, which a test cannot wrap in
+// `act`. This turns off React's warning for such updates; `act` itself still works.
+beforeEach(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});
+
 /** Mounts the app without waiting for a navigator, which some launches never show. */
 export async function launchApp(services: FakeServices): Promise<void> {
   render(<App services={services} />);
