@@ -1,4 +1,8 @@
+import { BlockListScreen } from '../screens/blocks/BlockListScreen';
+import { CountryPickerScreen } from '../screens/blocks/CountryPickerScreen';
 import { ContactPickerScreen } from '../screens/contacts/ContactPickerScreen';
+import { GroupDetailScreen } from '../screens/groups/GroupDetailScreen';
+import { GroupsScreen } from '../screens/groups/GroupsScreen';
 import { Stack } from './Stack';
 
 export type PeopleParamList = {
@@ -11,6 +15,10 @@ export type PeopleParamList = {
 
 export const peopleScreens = (
   <>
+    <Stack.Screen name="Groups" component={GroupsScreen} />
+    <Stack.Screen name="GroupDetail" component={GroupDetailScreen} />
     <Stack.Screen name="ContactPicker" component={ContactPickerScreen} />
+    <Stack.Screen name="BlockList" component={BlockListScreen} />
+    <Stack.Screen name="CountryPicker" component={CountryPickerScreen} />
   </>
 );

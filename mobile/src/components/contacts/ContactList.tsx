@@ -1,7 +1,7 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useSearchListRef } from '../../hooks/useSearchListRef';
 import type { DeviceContact } from '../../services/types';
 import { createThemedStyles } from '../../theme';
 import {
@@ -25,16 +25,12 @@ interface ContactListProps {
 export function ContactList({ contacts, searchText, selection, onClearSearch }: ContactListProps) {
   const { t } = useTranslation('contacts', { keyPrefix: 'noMatch' });
   const styles = useStyles();
-  const listRef = useRef<FlashListRef<SearchableContact>>(null);
+  const listRef = useSearchListRef<SearchableContact>(searchText);
   const searchableContacts = useMemo(() => buildSearchableContacts(contacts), [contacts]);
   const matches = useMemo(
     () => searchContacts(searchableContacts, searchText),
     [searchableContacts, searchText],
   );
-
-  useEffect(() => {
-    listRef.current?.scrollToTop();
-  }, [searchText]);
 
   function renderContact(contact: SearchableContact, index: number) {
     const isFirst = matches[index - 1]?.initial !== contact.initial;

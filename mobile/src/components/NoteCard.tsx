@@ -1,0 +1,38 @@
+import { View } from 'react-native';
+
+import { createThemedStyles } from '../theme';
+import { GradientCard, Icon, Text, type IconName } from './ui';
+
+interface NoteCardProps {
+  icon: IconName;
+  title: string;
+  description: string;
+}
+
+/** What the assistant has to say about the list below it. */
+export function NoteCard({ icon, title, description }: NoteCardProps) {
+  const styles = useStyles();
+
+  return (
+    <GradientCard style={styles.card}>
+      <View style={styles.heading}>
+        <Text variant="subheading" weight="bold" color="onGradient" style={styles.title}>
+          {title}
+        </Text>
+        <View style={styles.icon}>
+          <Icon name={icon} size={26} color="onGradient" />
+        </View>
+      </View>
+      <Text variant="bodySmall" color="onGradient">
+        {description}
+      </Text>
+    </GradientCard>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
+  card: { gap: spacing.sm },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  title: { flex: 1 },
+  icon: { padding: 10, borderRadius: radii.pill, backgroundColor: colors.gradientTint },
+}));

@@ -1,0 +1,71 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { BlockedPrefix } from '../../api/blockedPrefixes';
+import { useRights } from '../../hooks/me';
+import { ExpiredBanner } from '../ExpiredBanner';
+import { OfflineBanner } from '../OfflineBanner';
+import { QueryFallback } from '../QueryView';
+import { RowList } from '../RowList';
+import { Banner, ListSkeleton, SectionTitle } from '../ui';
+import { AddPrefixActions } from './AddPrefixActions';
+import { PrefixRow } from './PrefixRow';
+import { RuleSwitches } from './RuleSwitches';
+import { UnblockPrefixSheet } from './UnblockPrefixSheet';
+
+interface ScreeningRulesProps {
+  prefixesQuery: UseQueryResult<BlockedPrefix[]>;
+}
+
+export function ScreeningRules({ prefixesQuery }: ScreeningRulesProps) {
+  const { t } = useTranslation(['screening', 'blocks']);
+  const { isActive } = useRights();
+  const [entryToUnblock, setEntryToUnblock] = useState<BlockedPrefix | null>(null);
+  const blockedPrefixes = prefixesQuery.data;
+
+  const header = (
+    <>
+      <OfflineBanner updatedAt={prefixesQuery.dataUpdatedAt} />
+      <ExpiredBanner message={t('blocks:expired')} />
+      {blockedPrefixes && (
+        <>
+          <SectionTitle title={t('rules.section')} />
+          <RuleSwitches blockedPrefixes={blockedPrefixes} />
+          <Banner
+            icon="account-check-outline"
+            tone="success"
+            title={t('exceptions.title')}
+            message={t('exceptions.description')}
+          />
+          {(isActive || blockedPrefixes.length > 0) && (
+            <SectionTitle title={t('prefixes.section')} />
+          )}
+          {isActive && <AddPrefixActions />}
+        </>
+      )}
+    </>
+  );
+
+  return (
+    <>
+      <RowList
+        data={blockedPrefixes ?? []}
+        keyExtractor={(entry) => entry.id}
+        renderRow={(entry) => (
+          <PrefixRow entry={entry} onUnblock={() => setEntryToUnblock(entry)} />
+        )}
+        header={header}
+        ListEmptyComponent={
+          blockedPrefixes ? null : (
+            <QueryFallback query={prefixesQuery} skeleton={<ListSkeleton rowCount={3} />} />
+          )
+        }
+        onRefresh={prefixesQuery.refetch}
+      />
+      {entryToUnblock && (
+        <UnblockPrefixSheet entry={entryToUnblock} onClose={() => setEntryToUnblock(null)} />
+      )}
+    </>
+  );
+}
