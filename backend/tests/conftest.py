@@ -114,7 +114,9 @@ def create_subscriber(app, clock):
         profile = Profile(**defaults | profile_fields)
         with app.app_context():
             if profile.service_number:
-                db.session.merge(ServiceNumber(number_e164=profile.service_number))
+                db.session.merge(
+                    ServiceNumber(number_e164=profile.service_number, is_assigned=True)
+                )
                 db.session.flush()
             db.session.add(profile)
             db.session.flush()

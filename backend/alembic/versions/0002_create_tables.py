@@ -12,12 +12,20 @@ def upgrade() -> None:
     op.create_table(
         "service_numbers",
         sa.Column("number_e164", sa.String(length=16), nullable=False),
+        sa.Column("is_assigned", sa.Boolean(), nullable=False),
         sa.Column("quarantined_until", sa.DateTime(timezone=True), nullable=True),
         sa.CheckConstraint(
             "number_e164 ~ '^\\+[1-9][0-9]{6,14}$'",
             name=op.f("ck_service_numbers_number_e164_format"),
         ),
         sa.PrimaryKeyConstraint("number_e164", name=op.f("pk_service_numbers")),
+    )
+    op.create_index(
+        "ix_service_numbers_unassigned",
+        "service_numbers",
+        ["number_e164"],
+        unique=False,
+        postgresql_where=sa.text("NOT is_assigned"),
     )
     op.create_table(
         "sign_in_codes",
@@ -152,6 +160,22 @@ def upgrade() -> None:
         "ix_groups_name", "groups", ["user_id", sa.literal_column("lower(name)")], unique=True
     )
     op.create_table(
+        "retired_transactions",
+        sa.Column("store", sa.Enum("apple", "google", name="store"), nullable=False),
+        sa.Column("transaction_id", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["profiles.id"],
+            name=op.f("fk_retired_transactions_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("store", "transaction_id", name=op.f("pk_retired_transactions")),
+    )
+    op.create_index(
+        op.f("ix_retired_transactions_user_id"), "retired_transactions", ["user_id"], unique=False
+    )
+    op.create_table(
         "subscriptions",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -168,6 +192,7 @@ def upgrade() -> None:
         sa.Column("auto_renews", sa.Boolean(), nullable=False),
         sa.Column("store", sa.Enum("apple", "google", name="store"), nullable=True),
         sa.Column("source_transaction_id", sa.Text(), nullable=True),
+        sa.Column("fetched_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("next_refresh_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["user_id"], ["profiles.id"], name=op.f("fk_subscriptions_user_id"), ondelete="CASCADE"
@@ -267,6 +292,7 @@ def upgrade() -> None:
         sa.Column("token", sa.Text(), nullable=False),
         sa.Column("device", sa.Text(), nullable=False),
         sa.Column("platform", sa.Enum("ios", "android", name="deviceplatform"), nullable=False),
+        sa.Column("failed_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["session_id"],
             ["auth_sessions.id"],

@@ -48,6 +48,14 @@ def set_password(json: PasswordUpdate) -> AccessToken:
     return AccessToken(access_token=access_token)
 
 
+@blueprint.delete("/me/forwarding")
+@define_endpoint(Me)
+def record_forwarding_deactivation() -> Me:
+    """Reset forwarding_verified after the subscriber has dialled the deactivation code."""
+    profiles.record_forwarding_deactivation(get_current_profile())
+    return serialize_current_profile()
+
+
 @blueprint.post("/me/forwarding-check")
 @define_endpoint(ForwardingCheck)
 def start_forwarding_check() -> ForwardingCheck:

@@ -11,7 +11,7 @@ from app.models.message import Message
 from app.models.profile import Profile
 from app.models.push_token import PushToken
 from app.models.service_number import ServiceNumber
-from app.models.subscription import Subscription
+from app.models.subscription import RetiredTransaction, Subscription
 
 __all__ = [
     "AuthSession",
@@ -28,6 +28,7 @@ __all__ = [
     "OwnedRow",
     "Profile",
     "PushToken",
+    "RetiredTransaction",
     "ServiceNumber",
     "SignInCode",
     "Subscription",

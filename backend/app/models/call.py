@@ -22,6 +22,7 @@ class Call(OwnedRow):
         Index(None, "user_id", "started_at", "id"),
         Index(None, "user_id", "outcome", "started_at", "id"),
         Index(None, "user_id", "identified_number", "started_at", "id"),
+        Index(None, "started_at", postgresql_using="brin"),
         Index("ix_calls_in_progress", "user_id", postgresql_where=text("outcome IS NULL")),
         Index(None, "greeting_id", postgresql_where=text("greeting_id IS NOT NULL")),
     )

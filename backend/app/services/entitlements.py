@@ -9,8 +9,7 @@ from sqlalchemy import select
 from app.core.enums import Resource, Store, SubscriptionStatus
 from app.core.errors import ConflictError, ErrorCode
 from app.integrations.billing.types import StoreSubscription
-from app.models import Profile, Subscription, db
-from app.models.subscription import RetiredTransaction
+from app.models import Profile, RetiredTransaction, Subscription, db
 from app.services.context import get_current_time
 from app.services.notifications import queue_expiry_notification
 from app.services.service_numbers import acquire_provisioning_lock, assign_free_number

@@ -56,6 +56,12 @@ def record_forwarded_call(
         profile.forwarding_verified = True
 
 
+def reset_verification(profile: Profile) -> None:
+    profile.forwarding_verified = False
+    profile.forwarding_check_deadline = None
+    profile.forwarding_check_passed = False
+
+
 def is_test_call(profile: Profile, caller: CallerIdentity) -> bool:
     """True for the subscriber's own call during a check that has passed."""
     return (

@@ -8,6 +8,7 @@ from app.core.phone_numbers import parse_mobile_number
 from app.models import Profile
 from app.services.access import require_active_subscription
 from app.services.context import get_settings
+from app.services.forwarding_check import reset_verification
 from app.services.messages import count_unread_messages
 from app.services.transactions import commit_changes, lock_profile
 from app.services.usage import Usage, get_usage
@@ -38,9 +39,12 @@ def update_line(profile: Profile, phone_number: str, network: Network) -> None:
     if (phone_e164, network) != (profile.phone_e164, profile.network):
         profile.phone_e164 = phone_e164
         profile.network = network
-        profile.forwarding_verified = False
-        profile.forwarding_check_deadline = None
-        profile.forwarding_check_passed = False
+        reset_verification(profile)
+    commit_changes(profile.id, Resource.ME)
+
+
+def record_forwarding_deactivation(profile: Profile) -> None:
+    reset_verification(lock_profile(profile.id))
     commit_changes(profile.id, Resource.ME)
 
 

@@ -5,12 +5,13 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from enum import StrEnum, auto
 
-from sqlalchemy import ColumnElement, exists, func, or_, select, update
+from sqlalchemy import ColumnElement, func, or_, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from app.core.enums import Resource, SubscriptionStatus
 from app.models import Profile, ServiceNumber, Subscription, db
 from app.services.context import get_current_time
+from app.services.forwarding_check import reset_verification
 from app.services.transactions import commit_changes, lock_profile
 
 # The previous subscriber's forwarding may still be on, and their calls must reach nobody else.
@@ -61,10 +62,14 @@ def is_number_available(profile: Profile) -> bool:
 
 def assign_free_number(profile: Profile) -> None:
     """Requires the provisioning lock. With an empty pool, `profile` is left waiting."""
-    if profile.service_number is None:
-        profile.service_number = db.session.scalar(
-            select(func.min(ServiceNumber.number_e164)).where(_is_free())
-        )
+    if profile.service_number is not None:
+        return
+    number = db.session.scalar(
+        select(ServiceNumber).where(_is_free()).order_by(ServiceNumber.number_e164).limit(1)
+    )
+    if number is not None:
+        number.is_assigned = True
+        profile.service_number = number.number_e164
 
 
 def assign_waiting_accounts() -> int:
@@ -110,10 +115,10 @@ def release_number(profile: Profile) -> None:
     if profile.service_number is None:
         return
     number = db.session.get_one(ServiceNumber, profile.service_number)
+    number.is_assigned = False
     number.quarantined_until = get_current_time() + QUARANTINE_DURATION
     profile.service_number = None
-    profile.forwarding_verified = False
-    profile.forwarding_check_passed = False
+    reset_verification(profile)
 
 
 def find_long_expired_profiles(expired_days: int) -> Sequence[Profile]:
@@ -152,7 +157,7 @@ def extend_quarantine(number_e164: str) -> None:
 
 
 def _is_free() -> ColumnElement[bool]:
-    return ~exists().where(Profile.service_number == ServiceNumber.number_e164) & or_(
+    return ~ServiceNumber.is_assigned & or_(
         ServiceNumber.quarantined_until.is_(None),
         ServiceNumber.quarantined_until <= get_current_time(),
     )

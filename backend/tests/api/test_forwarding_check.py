@@ -1,5 +1,6 @@
 import pytest
 
+from app.core.enums import SubscriptionStatus
 from app.services.prompts import SystemPrompt
 from tests.support.clients import get_error
 
@@ -85,3 +86,10 @@ def test_profile_shows_the_time_of_the_last_forwarded_call(subscriber, telephony
     forward_call(telephony, subscriber)
 
     assert subscriber.get_me()["last_forwarded_call_at"] == "2027-01-15T09:00:00Z"
+
+
+@pytest.mark.parametrize("status", SubscriptionStatus)
+def test_deactivation_resets_the_verification(create_subscriber, status):
+    subscriber = create_subscriber(status=status)
+
+    assert subscriber.delete("/me/forwarding").json["forwarding_verified"] is False
