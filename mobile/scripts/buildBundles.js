@@ -33,10 +33,13 @@ function runReactNativeScript(script, scriptArguments) {
   return execFileSync(process.execPath, [scriptPath, ...scriptArguments], options);
 }
 
+function isNativeLibrary(packageName) {
+  const fileNames = fs.readdirSync(getPackagePath(packageName));
+  return packageName !== 'react-native' && fileNames.some((name) => name.endsWith('.podspec'));
+}
+
 function checkAutolinking() {
-  const nativePackageNames = Object.keys(dependencies).filter((name) =>
-    fs.readdirSync(getPackagePath(name)).some((fileName) => fileName.endsWith('.podspec')),
-  );
+  const nativePackageNames = Object.keys(dependencies).filter(isNativeLibrary);
   const configuration = JSON.parse(runReactNativeScript('cli.js', ['config']));
   assertPackagesAutolinked(nativePackageNames, configuration.dependencies);
   console.log(`autolinking: ${nativePackageNames.length} native packages on both platforms`);

@@ -24,14 +24,15 @@ function redactError(error: unknown): Error {
 export function createCrashReporter(): CrashReporter {
   // getCrashlytics installs the global handler that reports uncaught errors.
   const crashlytics = getCrashlytics();
+  const recordRedactedError = (error: unknown) => recordError(crashlytics, redactError(error));
 
   // Debug builds collect nothing, and their LogBox needs the message.
   if (crashlytics.isCrashlyticsCollectionEnabled) {
-    const reportUncaughtError = ErrorUtils.getGlobalHandler();
+    const reportAndCrash = ErrorUtils.getGlobalHandler();
     ErrorUtils.setGlobalHandler((error, isFatal) =>
-      reportUncaughtError(redactError(error), isFatal),
+      isFatal ? reportAndCrash(redactError(error), isFatal) : recordRedactedError(error),
     );
   }
 
-  return { recordError: (error) => recordError(crashlytics, redactError(error)) };
+  return { recordError: recordRedactedError };
 }

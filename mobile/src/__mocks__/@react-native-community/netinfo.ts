@@ -1,0 +1,1 @@
+export default { addEventListener: jest.fn().mockReturnValue(jest.fn()), configure: jest.fn() };

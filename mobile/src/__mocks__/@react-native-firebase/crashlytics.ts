@@ -1,0 +1,2 @@
+export const getCrashlytics = jest.fn(() => ({ isCrashlyticsCollectionEnabled: false }));
+export const recordError = jest.fn();

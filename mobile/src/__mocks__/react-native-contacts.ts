@@ -1,0 +1,1 @@
+export default { getAllWithoutPhotos: jest.fn(), getContactsByPhoneNumber: jest.fn() };

@@ -1,0 +1,30 @@
+import { createPush } from '../../services/native/push';
+
+export const MESSAGE_DATA = {
+  kind: 'message',
+  notification_id: 'call-1',
+  title: '333 555 0123',
+  body: 'Ti ha lasciato un messaggio.',
+  message_id: 'message-1',
+  caller_number: '+393335550123',
+  unread_count: '1',
+};
+
+export const MISSED_CALL_DATA = {
+  kind: 'missed_call',
+  notification_id: 'call-1',
+  title: 'Numero privato',
+  body: 'Ti ha chiamato.',
+  unread_count: '0',
+};
+
+export async function createRegisteredPush() {
+  const push = createPush();
+  await push.register();
+  return push;
+}
+
+/** Invokes the listener that was last passed to the library function `subscribe`. */
+export function emitLibraryEvent(subscribe: jest.Mock, event: unknown) {
+  return subscribe.mock.lastCall.at(-1)(event);
+}
