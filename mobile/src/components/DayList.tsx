@@ -33,7 +33,7 @@ interface DayListProps<Item> {
 
 /** A virtualized, paginated list in day sections, with its loading, error and empty states. */
 export function DayList<Item extends DatedItem>({
-  list: { items, query },
+  list: { items, isEmpty, query },
   renderRow,
   layout,
   header,
@@ -85,7 +85,7 @@ export function DayList<Item extends DatedItem>({
       renderItem={({ item }) => renderEntry(item)}
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
       ListEmptyComponent={
-        query.data && !query.isPlaceholderData ? (
+        isEmpty ? (
           emptyState
         ) : (
           <QueryFallback query={query} skeleton={<View style={styles.skeleton}>{skeleton}</View>} />

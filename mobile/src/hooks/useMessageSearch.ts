@@ -11,9 +11,10 @@ import { useIsOnline } from '../store/connection';
 import { getCallerNumber } from '../utils/caller';
 import { searchMessagesOffline } from '../utils/offlineSearch';
 import { getSearchWords, matchesSearchWords } from '../utils/searchText';
-import { useContactNameLookup } from './contacts';
+import { useAddressBook, useContactNameLookup } from './contacts';
 import { getCachedMessages, messageKeys } from './messageCache';
 import { usePaginatedList, type PaginatedList } from './usePaginatedList';
+import { usePermission } from './usePermission';
 
 const RESULT_RETENTION_MS = 60_000;
 
@@ -53,6 +54,11 @@ export function useMessageSearch(query: string): PaginatedList<Message> {
   const isOnline = useIsOnline();
   const callersQuery = useQuery({ queryKey: messageKeys.callers, queryFn: fetchCallerNumbers });
   const numbers = useNumbersMatchingName(query, callersQuery.data);
+  const contactsPermission = usePermission('contacts');
+  const addressBookQuery = useAddressBook();
+  // An earlier request would lack `numbers` and briefly report no results for a name.
+  const isLoadingNames =
+    callersQuery.isPending || contactsPermission.status === undefined || addressBookQuery.isLoading;
 
   return usePaginatedList<Message>({
     queryKey: messageKeys.search({ query, numbers, isOnline }),
@@ -63,7 +69,7 @@ export function useMessageSearch(query: string): PaginatedList<Message> {
             items: searchMessagesOffline(getCachedMessages(queryClient), query, numbers),
             next_cursor: null,
           },
-    enabled: !callersQuery.isPending,
+    enabled: !isLoadingNames,
     placeholderData: keepPreviousData,
     gcTime: RESULT_RETENTION_MS,
     meta: { persist: false },

@@ -16,10 +16,10 @@ type Cursor = string | undefined;
 
 export type Pages<Item> = InfiniteData<Page<Item>, Cursor>;
 
-interface PaginatedListOptions<Item> extends Omit<
+type PaginatedListOptions<Item> = Omit<
   UseInfiniteQueryOptions<Page<Item>, Error, Pages<Item>, QueryKey, Cursor>,
   'initialPageParam' | 'getNextPageParam'
-> {}
+>;
 
 export type PaginatedList<Item> = ReturnType<typeof usePaginatedList<Item>>;
 
@@ -57,5 +57,6 @@ export function usePaginatedList<Item>(options: PaginatedListOptions<Item>) {
     getNextPageParam: (page) => page.next_cursor,
   });
   const items = useMemo(() => flattenPages(query.data), [query.data]);
-  return { items, query };
+  const isEmpty = query.data !== undefined && !query.isPlaceholderData && items.length === 0;
+  return { items, isEmpty, query };
 }

@@ -12,13 +12,15 @@ export function FloatingTabBar({ state, descriptors, navigation, insets }: Botto
   const styles = useStyles();
   const { spacing } = useTheme();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
+  const bottomOffset = Math.max(insets.bottom, spacing.md);
   const tabOptions = state.routes.map((route) => descriptors[route.key]?.options);
 
   return (
     <View
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
-      style={[styles.container, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}
+      style={[styles.container, { paddingBottom: bottomOffset }]}
     >
+      <View style={styles.contentMask} />
       <Animated.View role="tablist" style={[styles.bar, tabOptions[state.index]?.tabBarStyle]}>
         {state.routes.map((route, index) => {
           const isSelected = index === state.index;
@@ -49,9 +51,19 @@ export function FloatingTabBar({ state, descriptors, navigation, insets }: Botto
 }
 
 const useStyles = createThemedStyles(({ colors, radii, shadows, spacing }) => ({
-  container: { position: 'absolute', left: spacing.lg, right: spacing.lg, bottom: 0 },
+  container: { position: 'absolute', left: 0, right: 0, bottom: 0 },
+  // Hides scrolling content below the bar, where it could be seen but not used.
+  contentMask: {
+    position: 'absolute',
+    top: radii.tabBar,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    backgroundColor: colors.background,
+  },
   bar: {
     flexDirection: 'row',
+    marginHorizontal: spacing.lg,
     paddingHorizontal: spacing.xs,
     borderRadius: radii.tabBar,
     borderWidth: 1,

@@ -38,14 +38,14 @@ describe('the chart', () => {
   });
 
   test('totals the handled and blocked calls', async () => {
-    await renderCallsTab([]);
+    await renderCallsTab([buildCall()]);
 
     expect(await screen.findByText('23')).toBeOnTheScreen();
     expect(screen.getByText('chiamate, 6 bloccate')).toBeOnTheScreen();
   });
 
   test('describes each day to screen readers', async () => {
-    await renderCallsTab([]);
+    await renderCallsTab([buildCall()]);
 
     expect(await screen.findByLabelText('venerdì: 3 chiamate, 1 bloccata')).toBeOnTheScreen();
   });
@@ -65,10 +65,16 @@ test('the outcome filter lists the calls that the server returns for it', async 
 });
 
 test('a filter without calls leads back to all calls', async () => {
-  await renderCallsTab([]);
+  await renderCallsTab([buildCall()]);
   fireEvent.press(screen.getByRole('radio', { name: 'Bloccate' }));
 
   fireEvent.press(await screen.findByRole('button', { name: 'Mostra tutte' }));
+
+  expect(await screen.findByText('Ha riattaccato')).toBeOnTheScreen();
+});
+
+test('an account without calls sees the empty state', async () => {
+  await renderCallsTab([]);
 
   expect(await screen.findByText('Ancora nessuna chiamata')).toBeOnTheScreen();
 });

@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildMe } from '../support/builders';
 import { server } from '../support/fakeServer';
+import { pressButton } from '../support/interactions';
 import { buildMessage, serveMessages } from '../support/messages';
 import { renderApp, setConnected } from '../support/renderApp';
 
@@ -9,10 +10,6 @@ const unreadMessage = buildMessage({ transcript: 'Primo', audio_key: 'first' });
 const readMessage = buildMessage({ transcript: 'Secondo', read: true });
 
 beforeEach(() => serveMessages([unreadMessage, readMessage]));
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function triggerRowAction(name: RegExp, actionName: string) {
   fireEvent(await screen.findByRole('button', { name }), 'accessibilityAction', {

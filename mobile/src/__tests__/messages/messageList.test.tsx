@@ -4,7 +4,7 @@ import dayjs from 'dayjs';
 import { buildMe } from '../support/builders';
 import { server } from '../support/fakeServer';
 import { buildMessage, serveMessages, WITHHELD_CALLER } from '../support/messages';
-import { emitChanged, renderApp, setConnected } from '../support/renderApp';
+import { emitChanged, getCurrentRoute, renderApp, setConnected } from '../support/renderApp';
 
 const UNKNOWN_NUMBER = '+393475550198';
 
@@ -53,6 +53,16 @@ describe('a message row', () => {
     await renderApp({ permissions: { contacts: 'denied' } });
 
     expect(await screen.findByText('333 555 0123')).toBeOnTheScreen();
+  });
+
+  test('opens its message', async () => {
+    serveMessages([buildMessage({ id: 'message-id' })]);
+    await renderApp();
+
+    fireEvent.press(await screen.findByText('Marco Bianchi'));
+
+    await screen.findByRole('button', { name: 'Richiama' });
+    expect(getCurrentRoute()?.params).toEqual({ messageId: 'message-id' });
   });
 
   test('gives screen readers its caller, read state, date, duration and transcript', async () => {

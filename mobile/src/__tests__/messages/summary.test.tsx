@@ -1,10 +1,11 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 
 import { buildMe } from '../support/builders';
 import { server } from '../support/fakeServer';
+import { pressButton } from '../support/interactions';
 import { buildMessage, serveMessages } from '../support/messages';
-import { renderApp, returnToForeground } from '../support/renderApp';
+import { getCurrentRoute, renderApp, returnToForeground } from '../support/renderApp';
 
 function buildBasicMe(usedCount: number, resetsAt = dayjs().add(1, 'day')) {
   return buildMe({
@@ -48,25 +49,28 @@ describe('the summary card', () => {
 });
 
 test.each([
-  [
-    'an expired subscription',
-    buildMe({ subscription: { status: 'expired' } }),
-    'Rinnova l’abbonamento',
-  ],
-  ['a grace period', buildMe({ subscription: { status: 'grace' } }), 'Controlla il pagamento'],
-  ['unverified forwarding', buildMe({ forwarding_verified: false }), 'Attiva e verifica l’inoltro'],
-  ['a used-up quota', buildBasicMe(3), 'Passa a Premium'],
-])('%s offers its remedy', async (_description, me, buttonName) => {
+  ['Rinnova l’abbonamento', 'Paywall', buildMe({ subscription: { status: 'expired' } })],
+  ['Attiva e verifica l’inoltro', 'ForwardingCodes', buildMe({ forwarding_verified: false })],
+  ['Passa a Premium', 'Paywall', buildBasicMe(3)],
+])('the prompt "%s" opens %s', async (buttonName, expectedRouteName, me) => {
   await renderApp({ me });
 
-  expect(screen.getByRole('button', { name: buttonName })).toBeOnTheScreen();
+  await pressButton(buttonName);
+
+  expect(getCurrentRoute()?.name).toBe(expectedRouteName);
+});
+
+test('a grace period shows the payment banner', async () => {
+  await renderApp({ me: buildMe({ subscription: { status: 'grace' } }) });
+
+  expect(screen.getByRole('button', { name: 'Controlla il pagamento' })).toBeOnTheScreen();
 });
 
 describe('the notifications banner', () => {
   test('requests the permission when pressed', async () => {
     const { permissions } = await renderApp({ permissions: { notifications: 'requestable' } });
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Attiva le notifiche' }));
+    await pressButton('Attiva le notifiche');
 
     await waitFor(() => expect(permissions.statuses.notifications).toBe('granted'));
   });
@@ -74,7 +78,7 @@ describe('the notifications banner', () => {
   test('opens the system settings after a denial', async () => {
     const { permissions } = await renderApp({ permissions: { notifications: 'denied' } });
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Apri impostazioni' }));
+    await pressButton('Apri impostazioni');
 
     expect(permissions.openSettingsCount).toBe(1);
   });
@@ -94,7 +98,16 @@ test('granting contacts from the banner names the callers', async () => {
   serveMessages([buildMessage()]);
   await renderApp({ permissions: { contacts: 'requestable' } });
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Usa la rubrica' }));
+  await pressButton('Usa la rubrica');
 
   expect(await screen.findByText('Marco Bianchi')).toBeOnTheScreen();
+});
+
+test('the contacts banner does not return after a dismissed prompt', async () => {
+  serveMessages([buildMessage()]);
+  await renderApp({ permissions: { contacts: 'requestable' }, promptResult: 'requestable' });
+
+  await pressButton('Usa la rubrica');
+
+  await waitFor(() => expect(screen.queryByText('Usa la rubrica')).not.toBeOnTheScreen());
 });

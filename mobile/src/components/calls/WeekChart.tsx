@@ -4,11 +4,12 @@ import { View } from 'react-native';
 import type { DailyCallCounts } from '../../api/calls';
 import { createThemedStyles } from '../../theme';
 import { formatWeekday } from '../../utils/date';
-import { Card, Text } from '../ui';
+import { Card, Skeleton, Text } from '../ui';
 
-export const WEEK_CHART_HEIGHT = 110;
 const MAX_BAR_HEIGHT = 56;
 const MIN_BAR_HEIGHT = 4;
+const BAR_WIDTH = 14;
+const SKELETON_BAR_HEIGHTS = [40, 24, 68, 52, 36, 44, 60];
 
 function countCalls(day: DailyCallCounts): number {
   return day.answered_count + day.blocked_count;
@@ -80,12 +81,38 @@ export function WeekChart({ days }: { days: DailyCallCounts[] }) {
   );
 }
 
+export function WeekChartSkeleton() {
+  const styles = useStyles();
+
+  return (
+    <Card style={styles.card}>
+      <View style={[styles.summary, styles.skeletonLines]}>
+        <Skeleton width="70%" height={10} />
+        <Skeleton width="40%" height={32} />
+        <Skeleton width="85%" height={10} />
+      </View>
+      <View style={styles.columns}>
+        {SKELETON_BAR_HEIGHTS.map((height) => (
+          <View key={height} style={styles.column}>
+            <Skeleton width={BAR_WIDTH} height={height} />
+          </View>
+        ))}
+      </View>
+    </Card>
+  );
+}
+
 const useStyles = createThemedStyles(({ colors, spacing }) => ({
-  card: { flexDirection: 'row', gap: spacing.sm, minHeight: WEEK_CHART_HEIGHT },
+  card: { flexDirection: 'row', gap: spacing.sm, minHeight: 110 },
   summary: { flex: 1, justifyContent: 'center' },
   columns: { width: '54%', flexDirection: 'row', justifyContent: 'space-between' },
   column: { alignItems: 'center', justifyContent: 'flex-end', gap: 2 },
-  bar: { width: 14, minHeight: MIN_BAR_HEIGHT, borderRadius: 5, backgroundColor: colors.border },
+  bar: {
+    width: BAR_WIDTH,
+    minHeight: MIN_BAR_HEIGHT,
+    borderRadius: 5,
+    backgroundColor: colors.border,
+  },
   blockedBar: { backgroundColor: colors.danger },
   answeredBar: { backgroundColor: colors.primary },
 }));

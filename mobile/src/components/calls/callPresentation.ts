@@ -2,6 +2,7 @@ import type { Call, CallOutcome } from '../../api/calls';
 import { i18n } from '../../i18n';
 import type { Tone } from '../../theme';
 import { formatDuration } from '../../utils/date';
+import { formatPrefix } from '../../utils/phonePrefix';
 import type { IconName } from '../ui';
 
 export const OUTCOME_ICONS: Record<CallOutcome, { icon: IconName; tone: Tone }> = {
@@ -17,7 +18,7 @@ export function describeOutcome(call: Call): string {
   if (call.block_rule) {
     return t(`blockRules.${call.block_rule}`, {
       attempt: call.block_attempt,
-      prefix: call.block_prefix?.replace(/^\+39(?=\d)/, ''),
+      prefix: call.block_prefix && formatPrefix(call.block_prefix),
     });
   }
   if (call.outcome !== 'message') {

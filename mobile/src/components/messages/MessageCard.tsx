@@ -87,7 +87,13 @@ const useStyles = createThemedStyles(({ spacing }) => ({
   },
   selectionMark: { padding: 10 },
   content: { flex: 1 },
-  titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  name: { flex: 1 },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.xs,
+  },
+  // With large text the date wraps instead of taking the name's space.
+  name: { flexGrow: 1, flexBasis: '55%' },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: spacing.sm },
 }));

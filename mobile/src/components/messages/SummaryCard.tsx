@@ -6,7 +6,7 @@ import type { Me } from '../../api/me';
 import { useMe } from '../../hooks/me';
 import { useDailyUsage } from '../../hooks/useDailyUsage';
 import { createThemedStyles } from '../../theme';
-import { Button, GradientCard, Icon, Text } from '../ui';
+import { Button, GradientCard, Icon, Text, useIsShortScreen } from '../ui';
 import { QuotaRing } from './QuotaRing';
 
 function getLineStatus(me: Me) {
@@ -22,10 +22,11 @@ export function SummaryCard() {
   const navigation = useNavigation();
   const lineStatus = getLineStatus(useMe());
   const usage = useDailyUsage();
+  const isCompact = useIsShortScreen();
   const isExpired = lineStatus === 'expired';
 
   return (
-    <GradientCard style={styles.card}>
+    <GradientCard style={[styles.card, isCompact && styles.compactCard]}>
       <View style={styles.texts}>
         <View style={styles.status}>
           <Icon
@@ -37,7 +38,7 @@ export function SummaryCard() {
             {t(`summary.${lineStatus}`)}
           </Text>
         </View>
-        <Text variant="subheading" weight="bold" color="onGradient">
+        <Text variant={isCompact ? 'body' : 'subheading'} weight="bold" color="onGradient">
           {isExpired
             ? t('summary.expiredTitle')
             : t('summary.answered', { count: usage.answered_call_count })}
@@ -71,6 +72,7 @@ export function SummaryCard() {
 
 const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: 112 },
+  compactCard: { minHeight: 0, paddingVertical: spacing.md, paddingHorizontal: spacing.lg },
   texts: { flex: 1, gap: spacing.xs },
   status: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   statusLabel: { flex: 1 },

@@ -14,7 +14,7 @@ export interface SheetAction {
   onPress: () => void;
 }
 
-interface ActionSheetProps extends Omit<BottomSheetProps, 'footer' | 'children'> {
+export interface ActionSheetProps extends Omit<BottomSheetProps, 'footer' | 'children'> {
   actions: readonly SheetAction[];
 }
 

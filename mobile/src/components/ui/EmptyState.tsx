@@ -19,20 +19,28 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, tone, title, description, action, children }: EmptyStateProps) {
   const styles = useStyles();
-  const tileSize = useIsShortScreen() ? 54 : 84;
+  const isCompact = useIsShortScreen();
+  const tileSize = isCompact ? 48 : 84;
 
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, isCompact && styles.compactContainer]}>
       <View style={[styles.illustration, { padding: tileSize / 3 }]}>
         <IconTile icon={icon} tone={tone} size={tileSize} />
       </View>
-      <Text role="heading" variant="heading" align="center">
+      <Text
+        role="heading"
+        variant={isCompact ? 'subheading' : 'heading'}
+        weight="bold"
+        align="center"
+      >
         {title}
       </Text>
-      <Text color="textSecondary" align="center">
+      <Text variant={isCompact ? 'bodySmall' : 'body'} color="textSecondary" align="center">
         {description}
       </Text>
-      {action && <Button {...action} style={styles.action} />}
+      {action && (
+        <Button {...action} size={isCompact ? 'small' : 'regular'} style={styles.action} />
+      )}
       {children}
     </View>
   );
@@ -47,6 +55,7 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     paddingVertical: spacing.xl,
     paddingHorizontal: spacing.sm,
   },
+  compactContainer: { gap: 2, paddingVertical: spacing.sm },
   illustration: {
     marginBottom: spacing.md,
     borderRadius: radii.pill,

@@ -1,4 +1,4 @@
-export { ActionSheet, type SheetAction } from './ActionSheet';
+export { ActionSheet, type ActionSheetProps, type SheetAction } from './ActionSheet';
 export { Avatar, getNameTone } from './Avatar';
 export { Badge } from './Badge';
 export { Banner } from './Banner';
@@ -31,6 +31,7 @@ export { SelectableCard } from './SelectableCard';
 export { SelectionMark } from './SelectionMark';
 export { SelectionRow } from './SelectionRow';
 export { SheetHost } from './SheetHost';
+export { closeSheets } from './sheetStore';
 export { Skeleton, SkeletonGroup } from './Skeleton';
 export { Spinner } from './Spinner';
 export { StepIndicator } from './StepIndicator';

@@ -28,3 +28,8 @@ export function removeSheet(sheetId: string): void {
     sheets: new Map([...sheets].filter(([id]) => id !== sheetId)),
   }));
 }
+
+/** Asks the owner of each open sheet to close it. Callable outside React. */
+export function closeSheets(): void {
+  useSheetStore.getState().sheets.forEach((sheet) => sheet.onClose());
+}

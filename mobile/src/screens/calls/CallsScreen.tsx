@@ -6,7 +6,7 @@ import type { Call } from '../../api/calls';
 import { CallActionsSheet } from '../../components/calls/CallActionsSheet';
 import { OUTCOME_ICONS } from '../../components/calls/callPresentation';
 import { CallRow } from '../../components/calls/CallRow';
-import { WEEK_CHART_HEIGHT, WeekChart } from '../../components/calls/WeekChart';
+import { WeekChart, WeekChartSkeleton } from '../../components/calls/WeekChart';
 import { DayList } from '../../components/DayList';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import {
@@ -16,22 +16,20 @@ import {
   ListSkeleton,
   Screen,
   ScreenHeader,
-  Skeleton,
 } from '../../components/ui';
 import { useCallList, useCallStatistics } from '../../hooks/calls';
-import { useTheme } from '../../theme';
 
 const FILTERS = ['all', 'message', 'blocked', 'hung_up', 'alert_only'] as const;
 
 export function CallsScreen() {
   const { t } = useTranslation('calls');
-  const { radii } = useTheme();
   const navigation = useNavigation();
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
   // The call outlives its action sheet, because an action may open another sheet about it.
   const [sheet, setSheet] = useState<{ call: Call; visible: boolean } | null>(null);
   const list = useCallList(filter === 'all' ? {} : { outcome: filter });
   const statistics = useCallStatistics();
+  const hasNoCalls = filter === 'all' && list.isEmpty;
 
   const emptyState =
     filter === 'all' ? (
@@ -72,14 +70,18 @@ export function CallsScreen() {
         header={
           <>
             <OfflineBanner updatedAt={list.query.dataUpdatedAt} />
-            {statistics.isPending && <Skeleton height={WEEK_CHART_HEIGHT} radius={radii.card} />}
-            {statistics.data && <WeekChart days={statistics.data} />}
-            <FilterChipGroup
-              label={t('filters.label')}
-              options={FILTERS.map((value) => ({ value, label: t(`filters.${value}`) }))}
-              value={filter}
-              onChange={setFilter}
-            />
+            {!hasNoCalls && (
+              <>
+                {statistics.isPending && <WeekChartSkeleton />}
+                {statistics.data && <WeekChart days={statistics.data} />}
+                <FilterChipGroup
+                  label={t('filters.label')}
+                  options={FILTERS.map((value) => ({ value, label: t(`filters.${value}`) }))}
+                  value={filter}
+                  onChange={setFilter}
+                />
+              </>
+            )}
           </>
         }
         renderRow={(call) => (

@@ -32,6 +32,7 @@ export function MessagesScreen({ navigation }: BottomTabScreenProps<TabParamList
   const list = useMessageList(filter);
   const selection = useMessageSelection(list.items);
   const hasMessages = list.items.length > 0;
+  const isInboxEmpty = filter === 'all' && list.isEmpty;
   const canStartSelection = hasMessages && !isReadOnly && !selection.isActive;
 
   useAndroidBack(selection.isActive && isFocused, selection.endSelection);
@@ -59,11 +60,13 @@ export function MessagesScreen({ navigation }: BottomTabScreenProps<TabParamList
             <OfflineBanner updatedAt={list.query.dataUpdatedAt} />
             <SummaryCard />
             <AccountBanners hasMessages={hasMessages} />
-            <MessageFilters
-              filter={filter}
-              onChange={setFilter}
-              onStartSelection={canStartSelection ? selection.selectNone : undefined}
-            />
+            {!isInboxEmpty && (
+              <MessageFilters
+                filter={filter}
+                onChange={setFilter}
+                onStartSelection={canStartSelection ? selection.selectNone : undefined}
+              />
+            )}
           </>
         }
         renderRow={(message, now) => (
