@@ -13,24 +13,26 @@ const extensions = ['.web.js', '.web.ts', '.web.tsx', '.mjs', '.js', '.ts', '.ts
 const define = { __DEV__: 'true', global: 'globalThis', 'process.env.JEST_WORKER_ID': 'undefined' };
 
 /** Reanimated needs its Babel plugin over every module that may declare a worklet. */
-const workletsPlugin: Plugin = {
-  name: 'worklets',
-  transform: {
-    filter: {
-      id: { include: /\.(js|tsx?)$/, exclude: /\/\.vite\// },
-      code: /['"]worklet['"]|react-native-(reanimated|gesture-handler)/,
+function createWorkletsPlugin(filePattern: RegExp): Plugin {
+  return {
+    name: 'worklets',
+    transform: {
+      filter: {
+        id: { include: filePattern, exclude: /\/\.vite\// },
+        code: /['"]worklet['"]|react-native-(reanimated|gesture-handler)/,
+      },
+      async handler(code, filename) {
+        const result = await transformAsync(code, {
+          filename,
+          configFile: false,
+          plugins: [['react-native-worklets/plugin', { omitNativeOnlyData: true }]],
+          sourceMaps: true,
+        });
+        return { code: result?.code ?? code, map: result?.map };
+      },
     },
-    async handler(code, filename) {
-      const result = await transformAsync(code, {
-        filename,
-        configFile: false,
-        plugins: [['react-native-worklets/plugin', { omitNativeOnlyData: true }]],
-        sourceMaps: true,
-      });
-      return { code: result?.code ?? code, map: result?.map };
-    },
-  },
-};
+  };
+}
 
 export default defineConfig({
   root: fileURLToPath(new URL('.', import.meta.url)),
@@ -46,10 +48,14 @@ export default defineConfig({
   clearScreen: false,
   define,
   oxc: { jsx: { runtime: 'automatic' } },
-  plugins: [workletsPlugin],
+  plugins: [createWorkletsPlugin(/\.(js|tsx?)$/)],
   resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
   optimizeDeps: {
-    rolldownOptions: { plugins: [workletsPlugin], resolve: { extensions }, transform: { define } },
+    rolldownOptions: {
+      plugins: [createWorkletsPlugin(/\.js$/)],
+      resolve: { extensions },
+      transform: { define },
+    },
   },
   server: {
     host: HOST,
