@@ -2,10 +2,13 @@ import { useMutation } from '@tanstack/react-query';
 
 import { reportForwardingDeactivated, updateLine } from '../api/line';
 import type { Me } from '../api/me';
-import { clearDialledConditions, useSetupStore } from '../store/setup';
+import { clearDialledCodes, useSetupStore } from '../store/setup';
 import {
+  buildForwardingCode,
   DEFAULT_NO_ANSWER_DELAY_SECONDS,
+  FORWARDING_CONDITIONS,
   MAX_NO_ANSWER_DELAY_SECONDS,
+  type ForwardingCondition,
 } from '../utils/forwardingCodes';
 import { useMe, useSetMe } from './me';
 
@@ -13,7 +16,7 @@ import { useMe, useSetMe } from './me';
 function useResetForwarding(): (me: Me) => Promise<void> {
   const setMe = useSetMe();
   return (me) => {
-    clearDialledConditions();
+    clearDialledCodes();
     return setMe(me);
   };
 }
@@ -44,4 +47,26 @@ export function useNoAnswerDelaySeconds(): number {
     ? MAX_NO_ANSWER_DELAY_SECONDS
     : DEFAULT_NO_ANSWER_DELAY_SECONDS;
   return chosenDelaySeconds ?? defaultDelaySeconds;
+}
+
+export interface ForwardingCode {
+  condition: ForwardingCondition;
+  code: string;
+  /** False again when a new delay or service number changes `code`. */
+  isDialled: boolean;
+}
+
+/** Returns no codes until the account has a service number. */
+export function useForwardingCodes(): ForwardingCode[] {
+  const serviceNumber = useMe().service_number;
+  const delaySeconds = useNoAnswerDelaySeconds();
+  const dialledCodes = useSetupStore((state) => state.dialledCodes);
+
+  if (serviceNumber === null) {
+    return [];
+  }
+  return FORWARDING_CONDITIONS.map((condition) => {
+    const code = buildForwardingCode(condition, serviceNumber, delaySeconds);
+    return { condition, code, isDialled: dialledCodes[condition] === code };
+  });
 }

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { clearDialledConditions, openWizard, useSetupStore } from '../store/setup';
+import { openWizard, useSetupStore } from '../store/setup';
 import { useMe } from './me';
 
 /** The wizard opens for an account without a complete line and stays open until `closeWizard`. */
@@ -11,8 +11,6 @@ export function useIsSetupOpen(): boolean {
 
   useEffect(() => {
     if (isLineIncomplete) {
-      // Codes dialled earlier contain a service number that has since been released.
-      clearDialledConditions();
       openWizard();
     }
   }, [isLineIncomplete]);

@@ -5,12 +5,12 @@ import {
 
 import type { Me } from '../api/me';
 import type { WizardStep } from '../components/setup/WizardHeader';
+import { useForwardingCodes } from '../hooks/line';
 import { useMe } from '../hooks/me';
 import { SetupCodesScreen } from '../screens/setup/SetupCodesScreen';
 import { SetupLineScreen } from '../screens/setup/SetupLineScreen';
 import { SetupPlanScreen } from '../screens/setup/SetupPlanScreen';
 import { SetupTestScreen } from '../screens/setup/SetupTestScreen';
-import { selectNextCondition, useSetupStore } from '../store/setup';
 
 type WizardParamList = Record<WizardStep, undefined>;
 export type WizardScreenProps = NativeStackScreenProps<WizardParamList, WizardStep>;
@@ -29,7 +29,7 @@ function getFirstIncompleteStep(me: Me, hasDialledAllCodes: boolean): WizardStep
 
 export function WizardNavigator() {
   const me = useMe();
-  const hasDialledAllCodes = useSetupStore(selectNextCondition) === undefined;
+  const hasDialledAllCodes = useForwardingCodes().every(({ isDialled }) => isDialled);
 
   return (
     <Wizard.Navigator

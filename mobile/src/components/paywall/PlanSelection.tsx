@@ -12,7 +12,7 @@ import { computeYearlySavingPercent } from '../../utils/planPrices';
 import { getActivePlan, getPurchasePurpose } from '../../utils/subscription';
 import { OfflineBanner } from '../OfflineBanner';
 import { ScreenIntro } from '../ScreenIntro';
-import { Screen, Text } from '../ui';
+import { Screen, Text, useIsShortScreen } from '../ui';
 import { CheckoutFooter } from './CheckoutFooter';
 import { PlanBenefitsCard } from './PlanBenefitsCard';
 import { PlanOption } from './PlanOption';
@@ -26,6 +26,7 @@ function getInitialPlan({ plan, status }: Subscription): PaidPlan {
 export function PlanSelection({ header }: { header: ReactNode }) {
   const { t } = useTranslation('paywall');
   const styles = useStyles();
+  const isShortScreen = useIsShortScreen();
   const { subscription } = useMe();
   const plansQuery = useStorePlans();
   const checkout = useCheckout();
@@ -43,6 +44,9 @@ export function PlanSelection({ header }: { header: ReactNode }) {
       </Screen>
     );
   }
+
+  // Above the options on a short screen, the card would hide all but the first of them.
+  const benefits = <PlanBenefitsCard plan={selectedStorePlan.plan} />;
   return (
     <Screen
       header={header}
@@ -50,7 +54,7 @@ export function PlanSelection({ header }: { header: ReactNode }) {
     >
       <OfflineBanner />
       {intro}
-      <PlanBenefitsCard plan={selectedStorePlan.plan} />
+      {!isShortScreen && benefits}
       <View role="radiogroup" aria-label={t('plans')} style={styles.options}>
         {storePlans.map((storePlan) => (
           <PlanOption
@@ -64,6 +68,7 @@ export function PlanSelection({ header }: { header: ReactNode }) {
           />
         ))}
       </View>
+      {isShortScreen && benefits}
       <Text variant="caption" color="textSecondary" align="center">
         {t('sharedBenefits')}
       </Text>

@@ -1,45 +1,21 @@
 import { useTranslation } from 'react-i18next';
 
-import { useMe, useRights, useUpdatePreferences } from '../../hooks/me';
-import type { Tone } from '../../theme';
-import { IconTile, RowGroup, SectionTitle, SwitchRow, type IconName } from '../ui';
+import { PreferenceSwitch } from '../PreferenceSwitch';
+import { RowGroup, SectionTitle } from '../ui';
 import { NotificationPermissionBanner } from './NotificationPermissionBanner';
 
-interface NotificationSwitchProps {
-  preference: 'notify_messages' | 'notify_missed_calls';
-  icon: IconName;
-  tone?: Tone;
-}
-
-function NotificationSwitch({ preference, icon, tone }: NotificationSwitchProps) {
-  const { t } = useTranslation('settings');
-  const savedValue = useMe().preferences[preference];
-  const { isActive } = useRights();
-  const update = useUpdatePreferences();
-  const pendingValue = update.isPending ? update.variables[preference] : undefined;
-
-  return (
-    <SwitchRow
-      title={t(`notifications.${preference}`)}
-      leading={<IconTile icon={icon} tone={tone} size={36} />}
-      value={pendingValue ?? savedValue}
-      disabled={!isActive}
-      onValueChange={(value) => update.mutate({ [preference]: value })}
-    />
-  );
-}
-
 export function NotificationSection() {
-  const { t } = useTranslation('settings');
+  const { t } = useTranslation('settings', { keyPrefix: 'notifications' });
 
   return (
     <>
-      <SectionTitle title={t('notifications.title')} />
+      <SectionTitle title={t('title')} />
       <NotificationPermissionBanner />
       <RowGroup>
-        <NotificationSwitch preference="notify_messages" icon="voicemail" />
-        <NotificationSwitch
+        <PreferenceSwitch preference="notify_messages" title={t('messages')} icon="voicemail" />
+        <PreferenceSwitch
           preference="notify_missed_calls"
+          title={t('missedCalls')}
           icon="phone-missed-outline"
           tone="warning"
         />

@@ -2,14 +2,10 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 
-import { useNoAnswerDelaySeconds } from '../../hooks/line';
+import { useForwardingCodes, type ForwardingCode } from '../../hooks/line';
 import { useServices } from '../../services/context';
-import { markConditionDialled, selectNextCondition, useSetupStore } from '../../store/setup';
-import {
-  buildForwardingCode,
-  FORWARDING_CONDITIONS,
-  type ForwardingCondition,
-} from '../../utils/forwardingCodes';
+import { markCodeDialled } from '../../store/setup';
+import { FORWARDING_CONDITIONS, type ForwardingCondition } from '../../utils/forwardingCodes';
 import { ScreenIntro } from '../ScreenIntro';
 import { Button, Screen } from '../ui';
 import { CopyableCode } from './CopyableCode';
@@ -20,19 +16,26 @@ import { ServiceNumberCard } from './ServiceNumberCard';
 
 interface ForwardingCodesProps {
   header: ReactNode;
+  banner?: ReactNode;
   serviceNumber: string;
   onContinue: () => void;
 }
 
-export function ForwardingCodes({ header, serviceNumber, onContinue }: ForwardingCodesProps) {
+export function ForwardingCodes({
+  header,
+  banner,
+  serviceNumber,
+  onContinue,
+}: ForwardingCodesProps) {
   const { t } = useTranslation('setup', { keyPrefix: 'codes' });
   const { haptics } = useServices();
   const scrollViewRef = useRef<ScrollView>(null);
-  const delaySeconds = useNoAnswerDelaySeconds();
-  const dialledConditions = useSetupStore((state) => state.dialledConditions);
-  const nextCondition = useSetupStore(selectNextCondition);
+  const codes = useForwardingCodes();
   const [selectedCondition, setSelectedCondition] = useState<ForwardingCondition | null>(null);
-  const expandedCondition = selectedCondition ?? nextCondition;
+  const expandedCode =
+    codes.find(({ condition }) => condition === selectedCondition) ??
+    codes.find(({ isDialled }) => !isDialled);
+  const expandedCondition = expandedCode?.condition;
 
   // On a small screen, the cards after the first are below the visible area.
   useEffect(() => {
@@ -41,35 +44,33 @@ export function ForwardingCodes({ header, serviceNumber, onContinue }: Forwardin
     }
   }, [expandedCondition]);
 
-  function confirmCondition(condition: ForwardingCondition) {
+  function confirmCode({ condition, code }: ForwardingCode) {
     haptics.trigger('success');
-    markConditionDialled(condition);
+    markCodeDialled(condition, code);
     setSelectedCondition(null);
   }
 
-  const footer = expandedCondition ? (
-    <DialCodeActions
-      code={buildForwardingCode(expandedCondition, serviceNumber, delaySeconds)}
-      onConfirm={() => confirmCondition(expandedCondition)}
-    />
+  const footer = expandedCode ? (
+    <DialCodeActions code={expandedCode.code} onConfirm={() => confirmCode(expandedCode)} />
   ) : (
     <Button label={t('continue')} onPress={onContinue} />
   );
 
   return (
     <Screen header={header} footer={footer} scrollViewRef={scrollViewRef}>
+      {banner}
       <ScreenIntro title={t('title')} description={t('description')} />
       <ServiceNumberCard serviceNumber={serviceNumber} />
-      {FORWARDING_CONDITIONS.map((condition) => (
+      {codes.map(({ condition, code, isDialled }) => (
         <ForwardingConditionCard
           key={condition}
           condition={condition}
-          isDialled={dialledConditions.includes(condition)}
+          isDialled={isDialled}
           isExpanded={condition === expandedCondition}
           onPress={() => setSelectedCondition(condition === selectedCondition ? null : condition)}
         >
-          <CopyableCode code={buildForwardingCode(condition, serviceNumber, delaySeconds)} />
-          {condition === 'noAnswer' && <NoAnswerDelayField delaySeconds={delaySeconds} />}
+          <CopyableCode code={code} />
+          {condition === 'noAnswer' && <NoAnswerDelayField />}
         </ForwardingConditionCard>
       ))}
     </Screen>

@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { useIsOnDelayedNetwork } from '../../hooks/line';
+import { useIsOnDelayedNetwork, useNoAnswerDelaySeconds } from '../../hooks/line';
 import { setNoAnswerDelay } from '../../store/setup';
 import { MAX_NO_ANSWER_DELAY_SECONDS, NO_ANSWER_DELAYS_SECONDS } from '../../utils/forwardingCodes';
 import { SegmentedControl, Text } from '../ui';
 
-export function NoAnswerDelayField({ delaySeconds }: { delaySeconds: number }) {
+export function NoAnswerDelayField() {
   const { t } = useTranslation('setup', { keyPrefix: 'codes.delay' });
+  const delaySeconds = useNoAnswerDelaySeconds();
   const isOnDelayedNetwork = useIsOnDelayedNetwork();
   const options = NO_ANSWER_DELAYS_SECONDS.map((seconds) => ({
     value: seconds,

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useDialler } from '../../hooks/useDialler';
 import { useForwardingCheck } from '../../hooks/useForwardingCheck';
-import { clearDialledConditions } from '../../store/setup';
+import { clearDialledCodes } from '../../store/setup';
 import { OfflineBanner } from '../OfflineBanner';
 import { Button, Screen } from '../ui';
 import { TestCallCountdown } from './TestCallCountdown';
@@ -33,7 +33,7 @@ export function TestCall({
   const { state, deadlineMs, isStarting, startCheck } = useForwardingCheck();
 
   function reviewCodes() {
-    clearDialledConditions();
+    clearDialledCodes();
     onReviewCodes();
   }
 

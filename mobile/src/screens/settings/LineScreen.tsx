@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
+import { ExpiredBanner } from '../../components/ExpiredBanner';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { LineStatusRow } from '../../components/settings/LineStatusRow';
 import { SettingsRow } from '../../components/settings/SettingsRow';
 import { DelayedNetworkNotice } from '../../components/setup/DelayedNetworkNotice';
 import { ForwardingDiagram } from '../../components/setup/ForwardingDiagram';
-import { Banner, RowGroup, Screen, ScreenHeader, Text } from '../../components/ui';
+import { RowGroup, Screen, ScreenHeader, Text } from '../../components/ui';
 import { useMe, useRights } from '../../hooks/me';
 import type { ScreenProps } from '../../navigation/types';
 
@@ -17,13 +18,7 @@ export function LineScreen({ navigation }: ScreenProps<'Line'>) {
   return (
     <Screen header={<ScreenHeader title={t('title')} onBack={navigation.goBack} />}>
       <OfflineBanner />
-      {!isActive && (
-        <Banner
-          icon="calendar-remove-outline"
-          message={t('expired.message')}
-          action={{ label: t('expired.action'), onPress: () => navigation.navigate('Paywall') }}
-        />
-      )}
+      <ExpiredBanner message={t('expired')} />
       <ForwardingDiagram />
       <RowGroup>
         <LineStatusRow />
