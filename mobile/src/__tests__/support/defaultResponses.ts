@@ -7,6 +7,8 @@ export const DEFAULT_RESPONSES = {
   'DELETE /auth/session': undefined,
   'PUT /push-tokens': undefined,
   'GET /me': buildMe(),
+  'GET /me/forwarding-check': { state: 'failed', remaining_s: 0 },
+  'GET /subscription/availability': { service_number_available: true },
   'GET /messages': buildPage([]),
   'GET /calls': buildPage([]),
   'GET /calls/statistics': { days: [] },
