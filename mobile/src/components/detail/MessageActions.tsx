@@ -4,54 +4,62 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Message } from '../../api/messages';
+import { useBlockEntry } from '../../hooks/blocks';
 import { createThemedStyles } from '../../theme';
 import { getCallerNumber } from '../../utils/caller';
 import { parsePhoneNumber } from '../../utils/phoneNumber';
+import { BlockNumberSheet } from '../blocks/BlockNumberSheet';
+import { AddToGroupSheet } from '../groups/AddToGroupSheet';
 import { DeleteMessagesSheet } from '../messages/DeleteMessagesSheet';
-import { COMPACT_MAX_FONT_SCALE, IconTile, Text, Touchable } from '../ui';
+import { ActionTile } from './ActionTile';
 
-const ACTION_TILES = {
-  block: { icon: 'cancel', tone: 'warning' },
-  addToGroup: { icon: 'account-multiple-plus-outline', tone: 'primary' },
-  delete: { icon: 'trash-can-outline', tone: 'danger' },
-} as const;
+function NumberActions({ number }: { number: string }) {
+  const { t } = useTranslation('detail', { keyPrefix: 'actions' });
+  const blockEntry = useBlockEntry(number).data;
+  const [openSheet, setOpenSheet] = useState<'block' | 'group' | null>(null);
+  const closeSheet = () => setOpenSheet(null);
 
-type ActionName = keyof typeof ACTION_TILES;
+  return (
+    <>
+      <ActionTile
+        icon={blockEntry ? 'lock-open-variant-outline' : 'cancel'}
+        tone="warning"
+        label={t(blockEntry ? 'unblock' : 'block')}
+        onPress={() => setOpenSheet('block')}
+      />
+      <ActionTile
+        icon="account-multiple-plus-outline"
+        tone="primary"
+        label={t('addToGroup')}
+        onPress={() => setOpenSheet('group')}
+      />
+      <BlockNumberSheet visible={openSheet === 'block'} number={number} onClose={closeSheet} />
+      <AddToGroupSheet visible={openSheet === 'group'} number={number} onClose={closeSheet} />
+    </>
+  );
+}
 
 /** The edits that a message offers, each confirmed in its own sheet. */
 export function MessageActions({ message }: { message: Message }) {
-  const { t } = useTranslation('detail', { keyPrefix: 'actions' });
+  const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const [openSheet, setOpenSheet] = useState<ActionName | null>(null);
-  const closeSheet = () => setOpenSheet(null);
+  const [isDeleteSheetOpen, setIsDeleteSheetOpen] = useState(false);
   // Blocks and groups take E.164 numbers only, which excludes a caller id such as `190`.
   const number = parsePhoneNumber(getCallerNumber(message) ?? '');
-  const actionNames: ActionName[] = number ? ['block', 'addToGroup', 'delete'] : ['delete'];
 
   return (
     <View style={styles.actions}>
-      {actionNames.map((name) => (
-        <Touchable
-          key={name}
-          role="button"
-          onPress={() => setOpenSheet(name)}
-          style={[styles.action, name === 'addToGroup' && styles.wideAction]}
-        >
-          <IconTile {...ACTION_TILES[name]} size={52} />
-          <Text
-            variant="caption"
-            weight="semibold"
-            align="center"
-            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-          >
-            {t(name)}
-          </Text>
-        </Touchable>
-      ))}
+      {number !== null && <NumberActions number={number} />}
+      <ActionTile
+        icon="trash-can-outline"
+        tone="danger"
+        label={t('delete')}
+        onPress={() => setIsDeleteSheetOpen(true)}
+      />
       <DeleteMessagesSheet
-        messages={openSheet === 'delete' ? [message] : []}
-        onClose={closeSheet}
+        messages={isDeleteSheetOpen ? [message] : []}
+        onClose={() => setIsDeleteSheetOpen(false)}
         onDeleted={navigation.goBack}
       />
     </View>
@@ -59,7 +67,5 @@ export function MessageActions({ message }: { message: Message }) {
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  actions: { flexDirection: 'row', justifyContent: 'center', paddingBottom: spacing.sm },
-  action: { width: '30%', alignItems: 'center', gap: spacing.xs },
-  wideAction: { width: '40%' },
+  actions: { flexDirection: 'row', justifyContent: 'space-evenly', paddingBottom: spacing.sm },
 }));

@@ -13,15 +13,16 @@ import { createThemedStyles } from '../../theme';
 import { formatDateTime } from '../../utils/date';
 import { isDialableNumber } from '../../utils/phoneNumber';
 import { CallerHeading } from '../caller/CallerHeading';
+import { ExpiredBanner } from '../ExpiredBanner';
 import { OfflineBanner } from '../OfflineBanner';
 import { PlayerCard } from '../player/PlayerCard';
-import { Banner, Button, IconButton, Screen, ScreenHeader, useIsShortScreen } from '../ui';
+import { Button, IconButton, Screen, ScreenHeader, useIsShortScreen } from '../ui';
 import { MessageActions } from './MessageActions';
 import { ShareMessageButton } from './ShareMessageButton';
 import { TranscriptCard } from './TranscriptCard';
 import { useTranscriptScroll, type ScrollEvent } from './useTranscriptScroll';
 
-/** Beyond this scroll offset the caller's name is out of view, so the header shows it. */
+/** Beyond this scroll offset the caller's name is out of view, so the header makes room for it. */
 const HEADER_TITLE_OFFSET = 110;
 const PLAYER_CHILD_INDEX = 1;
 
@@ -55,7 +56,7 @@ export function MessageView({ message, updatedAt }: MessageViewProps) {
       onBack={navigation.goBack}
       actions={
         <>
-          {number !== null && (
+          {number !== null && !hasHeaderTitle && (
             <IconButton
               icon="history"
               label={t('actions.history')}
@@ -91,21 +92,12 @@ export function MessageView({ message, updatedAt }: MessageViewProps) {
           <View style={styles.section}>
             <CallerHeading caller={caller} detail={formatDateTime(message.started_at)} />
             <OfflineBanner updatedAt={updatedAt} />
-            {!isActive && (
-              <Banner
-                icon="lock-outline"
-                message={t('expired.message')}
-                action={{
-                  label: t('expired.action'),
-                  onPress: () => navigation.navigate('Paywall'),
-                }}
-              />
-            )}
+            <ExpiredBanner message={t('expired')} />
           </View>
-          <View onLayout={scroll.handlePlayerLayout} style={[styles.section, styles.player]}>
+          <View onLayout={scroll.handlePlayerLayout} style={styles.player}>
             <PlayerCard message={message} playback={playback} />
           </View>
-          <View style={styles.section}>
+          <View style={[styles.section, styles.transcriptSection]}>
             <TranscriptCard
               message={message}
               playback={playback}
@@ -119,8 +111,15 @@ export function MessageView({ message, updatedAt }: MessageViewProps) {
   );
 }
 
-const useStyles = createThemedStyles(({ colors, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   viewport: { flex: 1 },
   section: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
-  player: { backgroundColor: colors.background },
+  transcriptSection: { paddingTop: spacing.md },
+  // The background hides the scrolled transcript behind the card's top corners.
+  player: {
+    marginHorizontal: spacing.gutter,
+    borderBottomLeftRadius: radii.card,
+    borderBottomRightRadius: radii.card,
+    backgroundColor: colors.background,
+  },
 }));

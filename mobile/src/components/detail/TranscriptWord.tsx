@@ -70,11 +70,11 @@ export const TranscriptWord = memo(function TranscriptWordView({
   );
 });
 
-const useStyles = createThemedStyles(({ colors, spacing }) => ({
+const useStyles = createThemedStyles(({ colors }) => ({
   // The negative margin reduces the padding of two adjacent words to the width of a space.
-  word: { paddingHorizontal: spacing.xs, marginHorizontal: -1.5 },
+  word: { paddingHorizontal: 3, marginHorizontal: -0.5 },
   currentWord: {
-    borderRadius: spacing.sm,
+    borderRadius: 6,
     overflow: 'hidden',
     backgroundColor: colors.primaryTint,
   },

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { hasErrorCode } from '../../api/ApiError';
 import type { GreetingDraft, GreetingTarget } from '../../api/greetings';
 import { useSaveGreeting } from '../../hooks/greetings';
 import { useServices } from '../../services/context';
@@ -14,7 +15,7 @@ interface SaveGreetingButtonProps {
   onSaved: () => void;
 }
 
-/** A failure stays on screen until the draft changes. */
+/** The server's refusal stays on screen until the draft changes. An offline save gets a toast. */
 export function SaveGreetingButton({ target, draft, onSaved }: SaveGreetingButtonProps) {
   const { t } = useTranslation('greetings', { keyPrefix: 'editor' });
   const { haptics } = useServices();
@@ -23,13 +24,22 @@ export function SaveGreetingButton({ target, draft, onSaved }: SaveGreetingButto
 
   useEffect(() => reset(), [draftContent, reset]);
 
+  function handleError(saveError: Error) {
+    if (hasErrorCode(saveError, 'network_error')) {
+      showToast(getErrorMessage(saveError), 'error');
+      reset();
+    } else {
+      haptics.trigger('error');
+    }
+  }
+
   function saveDraft(validDraft: GreetingDraft) {
     mutate(validDraft, {
       onSuccess: () => {
         showToast(t('saved'), 'success');
         onSaved();
       },
-      onError: () => haptics.trigger('error'),
+      onError: handleError,
     });
   }
 

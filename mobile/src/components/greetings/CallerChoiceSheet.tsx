@@ -1,18 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { parsePhoneNumber } from '../../utils/phoneNumber';
+import { useCallerNumberField } from '../../hooks/useCallerNumberField';
+import { PickContactsButton } from '../contacts/PickContactsButton';
 import { BottomSheet, Button, PhoneNumberField } from '../ui';
 
 function CallerNumberForm({ onSubmit }: { onSubmit: (number: string) => void }) {
-  const { t } = useTranslation(['greetings', 'common', 'errors']);
-  const [text, setText] = useState('');
-  const [isInvalid, setIsInvalid] = useState(false);
+  const { t } = useTranslation();
+  const numberField = useCallerNumberField();
 
   function submitNumber() {
-    const number = parsePhoneNumber(text);
-    setIsInvalid(number === null);
+    const number = numberField.validateNumber();
     if (number !== null) {
       onSubmit(number);
     }
@@ -20,17 +18,8 @@ function CallerNumberForm({ onSubmit }: { onSubmit: (number: string) => void }) 
 
   return (
     <>
-      <PhoneNumberField
-        label={t('add.caller.number')}
-        value={text}
-        error={isInvalid ? t('errors:invalid_phone_number') : null}
-        onChangeText={(newText) => {
-          setText(newText);
-          setIsInvalid(false);
-        }}
-        onSubmitEditing={submitNumber}
-      />
-      <Button label={t('common:continue')} onPress={submitNumber} />
+      <PhoneNumberField {...numberField.props} onSubmitEditing={submitNumber} />
+      <Button label={t('continue')} onPress={submitNumber} />
     </>
   );
 }
@@ -42,7 +31,7 @@ interface CallerChoiceSheetProps {
 
 /** Opens the editor for a typed number, or the contact picker, which then opens the editor. */
 export function CallerChoiceSheet({ visible, onClose }: CallerChoiceSheetProps) {
-  const { t } = useTranslation('greetings', { keyPrefix: 'add.caller' });
+  const { t } = useTranslation('greetings');
   const navigation = useNavigation();
 
   function openEditor(targetNumber: string) {
@@ -56,14 +45,9 @@ export function CallerChoiceSheet({ visible, onClose }: CallerChoiceSheetProps) 
   }
 
   return (
-    <BottomSheet visible={visible} title={t('title')} onClose={onClose}>
+    <BottomSheet visible={visible} title={t('add.caller.title')} onClose={onClose}>
       <CallerNumberForm onSubmit={openEditor} />
-      <Button
-        icon="account-box-outline"
-        label={t('contacts')}
-        variant="tinted"
-        onPress={openContactPicker}
-      />
+      <PickContactsButton onPress={openContactPicker} />
     </BottomSheet>
   );
 }

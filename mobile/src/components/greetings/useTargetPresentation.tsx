@@ -5,7 +5,8 @@ import type { GreetingTarget } from '../../api/greetings';
 import { useContactNameLookup } from '../../hooks/contacts';
 import { useGroups } from '../../hooks/groups';
 import { formatPhoneNumber } from '../../utils/phoneNumber';
-import { Avatar, getNameTone, IconTile } from '../ui';
+import { GroupTile } from '../groups/GroupTile';
+import { Avatar, IconTile } from '../ui';
 
 export const KIND_TILES = {
   default: { icon: 'account-voice', tone: 'primary' },
@@ -24,7 +25,7 @@ interface TargetPresentation {
 }
 
 export function useTargetPresentation(target: GreetingTarget): TargetPresentation {
-  const { t } = useTranslation('greetings');
+  const { t } = useTranslation(['greetings', 'groups']);
   const findContactName = useContactNameLookup();
   const group = useGroups().data?.find(({ id }) => id === target.targetGroupId);
 
@@ -32,8 +33,8 @@ export function useTargetPresentation(target: GreetingTarget): TargetPresentatio
     return {
       title: group.name,
       editorTitle: t('editor.title', { name: group.name }),
-      tile: <IconTile icon={KIND_TILES.group.icon} tone={getNameTone(group.name)} />,
-      detail: t('row.memberCount', { count: group.member_count }),
+      tile: <GroupTile group={group} />,
+      detail: t('groups:memberCount', { count: group.member_count }),
     };
   }
   if (target.targetNumber) {
