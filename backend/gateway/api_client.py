@@ -15,7 +15,6 @@ from gateway.settings import GatewaySettings
 from gateway.sip.identity import CallIdentity
 
 PERMANENT_ERROR_STATUSES = frozenset({404, 413, 415, 422})
-DELIVERY_TIMEOUT_S = 60
 # Shorter than the server's own keep-alive, so that no request races the connection's close.
 KEEP_ALIVE_TIMEOUT_S = 1
 # A 60 s prompt takes just under 1 MB.
@@ -47,6 +46,8 @@ DECISION_ADAPTER: TypeAdapter[Decision] = TypeAdapter(Decision)
 
 
 class ApiClient:
+    """`upload_recording` and `end_call` leave the timeout to their caller."""
+
     def __init__(self, settings: GatewaySettings) -> None:
         self._session = aiohttp.ClientSession(
             base_url=f"{str(settings.api_url).rstrip('/')}/telephony/",
@@ -62,7 +63,7 @@ class ApiClient:
 
     async def request_decision(self, identity: CallIdentity) -> Decision:
         payload = aiohttp.JsonPayload(asdict(identity))
-        body = await self._send_request("POST", "calls", self._decision_timeout_s, payload)
+        body = await self._send_request("POST", "calls", payload, self._decision_timeout_s)
         try:
             return DECISION_ADAPTER.validate_json(body)
         except ValidationError as error:
@@ -70,22 +71,26 @@ class ApiClient:
 
     async def upload_recording(self, call_id: str, wav: bytes) -> None:
         payload = aiohttp.BytesIOPayload(io.BytesIO(wav), content_type="audio/wav")
-        await self._send_request("PUT", f"calls/{call_id}/recording", DELIVERY_TIMEOUT_S, payload)
+        await self._send_request("PUT", f"calls/{call_id}/recording", payload)
 
     async def end_call(self, call_id: str, *, has_recording: bool) -> None:
         payload = aiohttp.JsonPayload({"has_recording": has_recording})
-        await self._send_request("POST", f"calls/{call_id}/end", DELIVERY_TIMEOUT_S, payload)
+        await self._send_request("POST", f"calls/{call_id}/end", payload)
 
     async def _download_prompt(self, prompt_key: str) -> bytes:
         path = f"prompts/{quote(prompt_key)}"
-        wav = await self._send_request("GET", path, self._decision_timeout_s)
+        wav = await self._send_request("GET", path, None, self._decision_timeout_s)
         try:
             return decode_wav(wav)
         except InvalidWavError as error:
             raise ApiError(f"GET {path} returned unusable audio: {error}") from error
 
     async def _send_request(
-        self, method: str, path: str, timeout_s: float, payload: aiohttp.Payload | None = None
+        self,
+        method: str,
+        path: str,
+        payload: aiohttp.Payload | None,
+        timeout_s: float | None = None,
     ) -> bytes:
         timeout = aiohttp.ClientTimeout(total=timeout_s)
         try:

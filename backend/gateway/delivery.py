@@ -16,6 +16,8 @@ from gateway.spool import Spool, SpoolEntry
 
 # An upload occupies an API thread while it is encoded, and decisions must find a free one.
 MAX_CONCURRENT_DELIVERIES = 4
+# It includes the wait for the semaphore, which bounds open files and the time to shut down.
+ATTEMPT_TIMEOUT_S = 60
 
 logger = structlog.get_logger()
 
@@ -30,14 +32,14 @@ class SpoolDelivery:
         """Make one attempt and release `entry`. After a failure it is part of the backlog."""
         with entry.file:
             try:
-                async with self._semaphore:
+                async with asyncio.timeout(ATTEMPT_TIMEOUT_S), self._semaphore:
                     has_recording = await self._upload_recording(entry)
                     await self._api.end_call(entry.call_id, has_recording=has_recording)
                 logger.info("call_delivered", call_id=entry.call_id, has_recording=has_recording)
             except PermanentApiError as error:
                 logger.error("end_event_refused", call_id=entry.call_id, error=str(error))
-            except ApiError as error:
-                logger.warning("delivery_failed", call_id=entry.call_id, error=str(error))
+            except (ApiError, TimeoutError) as error:
+                logger.warning("delivery_failed", call_id=entry.call_id, error=repr(error))
                 # The entry may wait for long, so it must also survive a power failure.
                 await asyncio.to_thread(os.fsync, entry.file)
                 return

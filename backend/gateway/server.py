@@ -44,9 +44,7 @@ async def run_gateway(settings: GatewaySettings) -> None:
         start_http_server(settings.gateway_metrics_port, str(settings.gateway_metrics_host))
 
     async with aclosing(api), aclosing(media_engine):
-        transport, _ = await loop.create_datagram_endpoint(
-            lambda: endpoint, local_addr=(host, settings.sip_port)
-        )
+        transport = await bind_endpoint(endpoint, host, settings.sip_port)
         jobs = [run_timers(), delivery.run_retries(settings.spool_retry_interval_s)]
         if settings.registrar_host:
             jobs.append(Registration(settings, trunk, endpoint).run_refreshes())
@@ -59,3 +57,12 @@ async def run_gateway(settings: GatewaySettings) -> None:
                 for task in tasks:
                     task.cancel()
     logger.info("gateway_stopped")
+
+
+async def bind_endpoint(endpoint: SipEndpoint, host: str, port: int) -> asyncio.DatagramTransport:
+    loop = asyncio.get_running_loop()
+    try:
+        transport, _ = await loop.create_datagram_endpoint(lambda: endpoint, (host, port))
+    except OSError as error:
+        raise SystemExit(f"Cannot bind SIP_HOST={host} SIP_PORT={port}: {error.strerror}") from None
+    return transport

@@ -2,7 +2,6 @@
 
 import io
 import wave
-from collections.abc import Iterator
 
 import numpy as np
 
@@ -30,12 +29,6 @@ def convert_to_amplitude(level_dbfs: float) -> int:
 def measure_peak(pcm: bytes) -> int:
     # -32768 has no absolute value in 16 bits.
     return int(np.abs(np.frombuffer(pcm, SAMPLE_TYPE), dtype=np.int32).max(initial=0))
-
-
-def split_frames(pcm: bytes) -> Iterator[bytes]:
-    """Yield the frames of `pcm`, the last one padded with silence."""
-    for offset in range(0, len(pcm), FRAME_BYTES):
-        yield pcm[offset : offset + FRAME_BYTES].ljust(FRAME_BYTES, b"\0")
 
 
 def generate_silence(duration_s: float) -> bytes:

@@ -8,17 +8,20 @@ from dataclasses import dataclass
 
 from aiortp import PayloadType
 from aiortp.sender import RtpSender
+from aiortp.utils import random32, uint32_add
 
 from gateway.media.aiortp_workarounds import CODECS, PolledTransport
 from gateway.media.decoder import RtpDecoder
-from gateway.media.pcm import FRAME_BYTES, FRAME_SAMPLES, split_frames
+from gateway.media.pcm import FRAME_BYTES, FRAME_SAMPLES
 from gateway.network import Address, TrunkNetworks
 
-# A tick lasts one frame. Nobody listens live, so inbound packets wait in the socket for 200 ms.
-TICKS_PER_POLL = 10
+# A tick lasts one frame. Nobody listens live, so inbound packets wait in the socket for 500 ms.
+TICKS_PER_POLL = 25
 # Trunks drop a call that sends no RTP. One silent frame a second prevents that.
 TICKS_PER_KEEP_ALIVE = 50
-SILENT_FRAME = bytes(FRAME_BYTES)
+SILENT_PAYLOADS = {
+    payload_type: codec.encode(bytes(FRAME_BYTES)) for payload_type, codec in CODECS.items()
+}
 
 
 @dataclass(frozen=True)
@@ -31,10 +34,19 @@ class RemoteMedia:
     accepts_audio: bool
 
 
-@dataclass(frozen=True)
 class Playback:
-    frames: Iterator[bytes]
-    finished: asyncio.Future[None]
+    def __init__(self, pcm: bytes) -> None:
+        self.finished: asyncio.Future[None] = asyncio.Future()
+        self._pcm = pcm + bytes(-len(pcm) % FRAME_BYTES)
+        self._payloads: dict[int, bytes] = {}
+        self._offset = 0
+
+    def read_frame(self, payload_type: int) -> bytes:
+        """Return the next frame, empty at the end. A re-INVITE can change `payload_type`."""
+        if payload_type not in self._payloads:
+            self._payloads[payload_type] = CODECS[payload_type].encode(self._pcm)
+        self._offset += FRAME_SAMPLES
+        return self._payloads[payload_type][self._offset - FRAME_SAMPLES : self._offset]
 
 
 @dataclass(frozen=True)
@@ -49,7 +61,7 @@ class MediaStream:
         self._trunk = trunk
         self._transport = PolledTransport(rtp_socket, trunk)
         self._sender = RtpSender(self._transport, PayloadType.PCMA, enable_history=False)
-        self._sender.timestamp_increment = FRAME_SAMPLES
+        self._initial_timestamp = random32()
         self._remote: RemoteMedia | None = None
         self._signalled_address: Address | None = None
         self._playback: Playback | None = None
@@ -64,7 +76,7 @@ class MediaStream:
 
     def play_audio(self, pcm: bytes) -> asyncio.Future[None]:
         """Send `pcm` in real time. The result is done once its last frame has played."""
-        self._playback = Playback(split_frames(pcm), asyncio.Future())
+        self._playback = Playback(pcm)
         return self._playback.finished
 
     @contextmanager
@@ -84,30 +96,31 @@ class MediaStream:
             on_audio(decoder.flush_audio())
 
     def handle_tick(self) -> None:
+        if self._remote is None:
+            return
         self._tick_count += 1
-        self._sender.advance_timestamp()
         if self._playback:
-            self._advance_playback(self._playback)
+            self._advance_playback(self._playback, self._remote)
         elif self._tick_count - self._last_send_tick >= TICKS_PER_KEEP_ALIVE:
-            self._send_frame(SILENT_FRAME)
+            self._send_payload(SILENT_PAYLOADS[self._remote.payload_type], self._remote)
         if self._tick_count % TICKS_PER_POLL == 0:
             self._poll_socket()
 
-    def _advance_playback(self, playback: Playback) -> None:
-        if frame := next(playback.frames, None):
-            self._send_frame(frame)
+    def _advance_playback(self, playback: Playback, remote: RemoteMedia) -> None:
+        if payload := playback.read_frame(remote.payload_type):
+            self._send_payload(payload, remote)
         else:
             self._playback = None
             playback.finished.set_result(None)
 
-    def _send_frame(self, pcm: bytes) -> None:
+    def _send_payload(self, payload: bytes, remote: RemoteMedia) -> None:
         follows_pause = self._tick_count - self._last_send_tick > 1
         self._last_send_tick = self._tick_count
-        if self._remote and self._remote.accepts_audio:
+        if remote.accepts_audio:
             self._sender.send_raw(
-                self._remote.payload_type,
-                CODECS[self._remote.payload_type].encode(pcm),
-                self._sender.current_timestamp,
+                remote.payload_type,
+                payload,
+                timestamp=uint32_add(self._initial_timestamp, self._tick_count * FRAME_SAMPLES),
                 marker=follows_pause,
                 addr=self._signalled_address or self._transport.source,
             )

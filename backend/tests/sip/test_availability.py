@@ -1,4 +1,4 @@
-"""When the gateway answers 503, so that the trunk fails over, and how it shuts down."""
+"""When the gateway answers 503, so that the trunk fails over, and how it starts and stops."""
 
 import pytest
 
@@ -85,3 +85,8 @@ def test_draining_gateway_answers_503(gateway, run_sipp, steps):
     sipp = run_sipp(gateway, steps)
 
     assert sipp.list_received_messages("503 Service Unavailable")
+
+
+def test_port_in_use_stops_start_up_with_the_name_of_the_setting(gateway, start_gateway):
+    with pytest.raises(ChildProcessError, match=f"SIP_PORT={gateway.sip_port}"):
+        start_gateway(SIP_PORT=gateway.sip_port)

@@ -6,7 +6,7 @@ from typing import Literal, cast
 import av
 import numpy as np
 
-from gateway.media.pcm import SAMPLE_RATE_HZ, SAMPLE_TYPE, count_bytes, decode_wav, split_frames
+from gateway.media.pcm import FRAME_BYTES, SAMPLE_RATE_HZ, SAMPLE_TYPE, count_bytes, decode_wav
 
 PCMU = 0
 PCMA = 8
@@ -39,11 +39,10 @@ def quantize_audio(pcm: bytes, payload_type: int = PCMA) -> bytes:
 
 def find_changed_frames(expected_pcm: bytes, actual_pcm: bytes) -> set[int]:
     """Return the indexes of the frames of `expected_pcm` that `actual_pcm` alters or lacks."""
-    actual_frames = split_frames(actual_pcm)
     return {
-        index
-        for index, frame in enumerate(split_frames(expected_pcm))
-        if frame != next(actual_frames, None)
+        offset // FRAME_BYTES
+        for offset in range(0, len(expected_pcm), FRAME_BYTES)
+        if not actual_pcm.startswith(expected_pcm[offset : offset + FRAME_BYTES], offset)
     }
 
 

@@ -57,6 +57,7 @@ class Sipp:
         (self._directory / AUDIO_FILE_NAME).write_bytes(g711_audio)
         (self._directory / "called.csv").write_text("\n".join(["SEQUENTIAL", *called_numbers, ""]))
         (self._directory / "messages.log").touch()
+        (self._directory / "errors.log").touch()
         (self._directory / "scenario.xml").write_text(
             "\n".join(['<?xml version="1.0"?>', '<scenario name="test">', *steps, "</scenario>"]),
             ENCODING,
@@ -65,6 +66,7 @@ class Sipp:
             "sipp",
             *([f"{LOOPBACK_HOST}:{gateway_port}"] if gateway_port else []),
             *("-sf", "scenario.xml", "-nostdin", "-trace_msg", "-message_file", "messages.log"),
+            *("-trace_err", "-error_file", "errors.log"),
             *("-bind_local", "-i", host, "-p", str(self.port), "-mi", host, "-ci", host),
             *("-mp", str(find_free_port(socket.SOCK_DGRAM))),
             *("-inf", "called.csv", "-key", "caller", caller_number),
@@ -73,10 +75,9 @@ class Sipp:
         ]
 
     def __enter__(self) -> Self:
-        with (self._directory / "errors.log").open("wb") as error_file:
-            self._process = subprocess.Popen(
-                self._command, cwd=self._directory, stdout=subprocess.DEVNULL, stderr=error_file
-            )
+        self._process = subprocess.Popen(
+            self._command, cwd=self._directory, stdout=subprocess.DEVNULL, stderr=subprocess.DEVNULL
+        )
         return self
 
     def __exit__(self, *_exception: object) -> None:
@@ -101,7 +102,7 @@ class Sipp:
         """Wait for the end of the scenario, and raise unless every call followed it."""
         if exit_code := self._process.wait(TIMEOUT_S):
             errors = (self._directory / "errors.log").read_text(ENCODING)
-            raise ChildProcessError(f"sipp exited with code {exit_code}:\n{errors}")
+            raise ChildProcessError(f"sipp exited with code {exit_code}:\n{errors[:2000]}")
 
     def read_trace(self) -> list[TracedMessage]:
         trace = (self._directory / "messages.log").read_text(ENCODING)

@@ -28,17 +28,22 @@ class SpeechCall:
     sends_bye: bool = True
 
 
+def create_speech_steps(call: SpeechCall) -> str:
+    if not call.sends_bye:
+        return scenario.stream_audio(0, call.payload_type) + scenario.receive_bye()
+    duration_s = len(call.speech) / count_bytes(duration_s=1) + HANG_UP_DELAY_S
+    return scenario.stream_audio(duration_s, call.payload_type) + scenario.send_bye()
+
+
 @contextmanager
 def start_speech_call(gateway_port: int, call: SpeechCall) -> Iterator[tuple[Sipp, MediaPeer]]:
     """Yield once the caller has heard the beep and begun to speak. Exit sends no BYE."""
-    duration_s = len(call.speech) / count_bytes(duration_s=1)
     with MediaPeer() as peer:
         offer = scenario.create_sdp(peer.port, [call.payload_type])
         steps = [
             scenario.exchange_invite(offer, headers=call.headers),
             scenario.wait_for_resume(),
-            scenario.stream_audio(duration_s + HANG_UP_DELAY_S, call.payload_type),
-            scenario.send_bye() if call.sends_bye else scenario.receive_bye(),
+            create_speech_steps(call),
         ]
         with Sipp(
             gateway_port,
