@@ -9,10 +9,11 @@ from flask_jwt_extended.exceptions import JWTExtendedException
 from flask_socketio import SocketIO, join_room
 from jwt import PyJWTError
 from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
+from sqlalchemy.exc import SQLAlchemyError
 
 from app.config import Settings
 from app.core.errors import ErrorCode
-from app.integrations.events import get_event_channel
+from app.integrations.events import EventSubscriber
 from app.models import AuthSession
 from app.services.sessions import find_session
 
@@ -25,8 +26,7 @@ def create_socket_server(
     socket_server = SocketIO(  # type: ignore[call-arg]  # The stubs lack `transports`.
         app,
         async_mode=async_mode,
-        message_queue=settings.redis_url,
-        channel=get_event_channel(settings.redis_key_prefix),
+        client_manager=EventSubscriber(settings.redis_url, settings.redis_key_prefix),
         # Without long polling, a load balancer needs no sticky sessions.
         transports=["websocket"],
         # Phones send arbitrary origins. The token authenticates, and no cookie does.
@@ -38,7 +38,11 @@ def create_socket_server(
 
 
 def accept_connection(auth: object = None) -> None:
-    session = _authenticate_socket(auth)
+    try:
+        session = _authenticate_socket(auth)
+    except SQLAlchemyError as error:
+        # Any other exception leaves the client without an answer, and it would never retry.
+        raise SocketRefusedError(ErrorCode.SERVICE_UNAVAILABLE.value) from error
     if session is None:
         raise SocketRefusedError(ErrorCode.UNAUTHORIZED.value)
     join_room(str(session.id))

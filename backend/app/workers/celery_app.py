@@ -22,6 +22,7 @@ from app.services.subscriptions import refresh_subscriptions
 from app.services.transcripts import TRANSCRIPTION_HANDLER
 
 MAINTENANCE_QUEUE = "maintenance"
+BROKER_TIMEOUT_S = 10
 
 JOB_HANDLERS = {JobKind.TRANSCRIPTION: TRANSCRIPTION_HANDLER, JobKind.PUSH: PUSH_HANDLER}
 
@@ -40,7 +41,12 @@ def create_celery(app: Flask, settings: Settings) -> Celery:
     celery = Celery("rispondo", broker=settings.redis_url)
     celery.conf.update(
         broker_connection_max_retries=None,
-        broker_transport_options={"global_keyprefix": settings.redis_key_prefix},
+        broker_transport_options={
+            "global_keyprefix": settings.redis_key_prefix,
+            # By default a worker or the scheduler waits forever for a Redis that does not answer.
+            "socket_connect_timeout": BROKER_TIMEOUT_S,
+            "socket_timeout": BROKER_TIMEOUT_S,
+        },
         task_default_queue=MAINTENANCE_QUEUE,
         task_queues=[Queue(name) for name in (MAINTENANCE_QUEUE, *map(str, JobKind))],
         worker_prefetch_multiplier=1,
