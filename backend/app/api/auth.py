@@ -1,6 +1,6 @@
 from flask import Blueprint, Response
 
-from app.api.rate_limits import get_email_key, is_refused_attempt, limiter
+from app.api.rate_limits import get_email_key, is_refused_attempt, is_successful, limiter
 from app.api.responses import create_empty_response
 from app.api.spec import define_endpoint
 from app.schemas.auth import AccessToken, CodeRequest, CodeSignIn, PasswordSignIn
@@ -14,7 +14,7 @@ blueprint = Blueprint("auth", __name__)
 @blueprint.post("/auth/code")
 @define_endpoint()
 @limiter.limit("200/hour")
-@limiter.limit("5 per 10 minutes; 20/day", key_func=get_email_key)
+@limiter.limit("5 per 10 minutes; 20/day", key_func=get_email_key, deduct_when=is_successful)
 def send_code(json: CodeRequest) -> Response:
     """Send a one-time code, whether or not the address has an account."""
     sign_in_codes.send_code(json.email)

@@ -24,3 +24,7 @@ def get_account_key() -> str:
 
 def is_refused_attempt(response: Response) -> bool:
     return response.status_code == 400
+
+
+def is_successful(response: Response) -> bool:
+    return response.status_code < 400

@@ -23,6 +23,8 @@ class CallDecision(ResponseSchema):
     """Null when the call is not stored; its end is then not reported."""
     action: CallAction
     prompt_key: str | None
+    fallback_prompt_key: str | None
+    """The prompt to play if `prompt_key` cannot be downloaded."""
     max_duration_s: int
 
 

@@ -37,6 +37,7 @@ class CallDecision:
     prompt_key: str | None
     call_id: UUID | None = None
     """None when the call is not stored."""
+    fallback_prompt_key: str | None = None
 
 
 NOT_AVAILABLE = CallDecision(CallAction.PLAY, SystemPrompt.NOT_AVAILABLE.key)
@@ -134,4 +135,6 @@ def _create_call(provider_call_id: str, profile: Profile, caller: CallerIdentity
 
 
 def _get_decision(call: Call) -> CallDecision:
-    return CallDecision(call.action, call.prompt_key, call.id)
+    # The system greeting needs no storage, so callers can leave messages during its outage.
+    fallback_prompt_key = SystemPrompt.GREETING.key if call.greeting_id else None
+    return CallDecision(call.action, call.prompt_key, call.id, fallback_prompt_key)

@@ -12,6 +12,7 @@ NOT_AVAILABLE = {
     "call_id": None,
     "action": "play",
     "prompt_key": SystemPrompt.NOT_AVAILABLE.key,
+    "fallback_prompt_key": None,
     "max_duration_s": 120,
 }
 
