@@ -374,6 +374,9 @@ def upgrade() -> None:
         postgresql_where=sa.text("outcome IS NULL"),
     )
     op.create_index(
+        op.f("ix_calls_started_at"), "calls", ["started_at"], unique=False, postgresql_using="brin"
+    )
+    op.create_index(
         op.f("ix_calls_user_id_identified_number_started_at_id"),
         "calls",
         ["user_id", "identified_number", "started_at", "id"],
