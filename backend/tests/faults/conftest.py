@@ -34,3 +34,9 @@ def subscriber(stack):
 @pytest.fixture
 def premium_subscriber(stack):
     return create_subscriber(stack, "premium")
+
+
+@pytest.fixture
+def restart_api(stack):
+    """After another test's Redis outage, the rate limiter avoids Redis for up to half a minute."""
+    stack.api.restart()

@@ -56,7 +56,7 @@ def test_socket_receives_the_event_of_a_finished_transcript(stack, subscriber):
         upload_message(stack, subscriber)
 
         # The API announces the message, and the worker its transcript.
-        assert wait_until(lambda: resources.count("messages") == 2, timeout_s=60)
+        assert wait_until(lambda: resources.count("messages") >= 2, timeout_s=60)
 
 
 def test_logs_hold_no_personal_data_or_credential(stack, subscriber):

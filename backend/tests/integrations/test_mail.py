@@ -1,40 +1,22 @@
 import socket
 import ssl
 from contextlib import ExitStack
-from email import message_from_bytes, policy
 
 import pytest
 import trustme
-from aiosmtpd.controller import Controller
 from aiosmtpd.smtp import AuthResult
 from flask import Flask
 
 from app.integrations.mail import Email, MailSettings, MailUnavailableError, SmtpMailer
-from tests.support.ports import find_free_port
+from tests.support.smtp_server import SmtpServer
 
 EMAIL = Email("giulia@example.com", "123456 è il tuo codice", "Se non l’hai chiesto tu…")
-
-
-class RecordingHandler:
-    def __init__(self):
-        self.messages = []
-
-    async def handle_DATA(self, server, session, envelope):  # noqa: N802
-        self.messages.append(message_from_bytes(envelope.content, policy=policy.default))
-        return "250 OK"
 
 
 @pytest.fixture
 def start_server():
     with ExitStack() as stack:
-
-        def start(**options):
-            server = Controller(RecordingHandler(), "127.0.0.1", find_free_port(), **options)
-            server.start()
-            stack.callback(server.stop)
-            return server
-
-        yield start
+        yield lambda **options: stack.enter_context(SmtpServer(**options))
 
 
 def create_tls_context(authority):
@@ -64,7 +46,7 @@ def test_email_arrives_with_its_italian_text(start_server):
 
     send_email(server.port, security="none")
 
-    [message] = server.handler.messages
+    [message] = server.messages
     assert Email(message["To"], message["Subject"], message.get_content().strip()) == EMAIL
 
 
@@ -78,7 +60,7 @@ def test_credentials_are_sent_after_starttls(start_server, trusted_context):
 
     send_email(server.port, username="rispondo", password="secret")
 
-    assert len(server.handler.messages) == 1
+    assert len(server.messages) == 1
 
 
 def test_implicit_tls_is_supported(start_server, trusted_context):
@@ -86,7 +68,7 @@ def test_implicit_tls_is_supported(start_server, trusted_context):
 
     send_email(server.port, security="tls")
 
-    assert len(server.handler.messages) == 1
+    assert len(server.messages) == 1
 
 
 def test_untrusted_certificate_is_refused(start_server):

@@ -2,12 +2,13 @@
 
 from dataclasses import dataclass
 from datetime import UTC, datetime
+from pathlib import Path
 
 import jwt
 from appstoreserverlibrary.api_client import APIError
 from appstoreserverlibrary.models.Status import Status
 from cryptography.hazmat.primitives.asymmetric import ec
-from werkzeug import Response
+from werkzeug import Request, Response
 
 from app.integrations.store_settings import APPLICATION_ID
 from tests.support.apple_signing import AppleSigner
@@ -32,22 +33,22 @@ class AppleSubscription:
     bundle_id: str = APPLICATION_ID
 
 
-def _convert_to_milliseconds(timestamp):
-    return timestamp and int(timestamp.timestamp() * 1000)
+def _convert_to_milliseconds(timestamp: datetime | None) -> int | None:
+    return int(timestamp.timestamp() * 1000) if timestamp else None
 
 
 class AppleServer(LocalServer):
     """Serves the entries of `subscriptions` to clients that use its generated key."""
 
-    def __init__(self):
+    def __init__(self) -> None:
         super().__init__()
-        self.subscriptions = []
+        self.subscriptions: list[AppleSubscription] = []
         self.is_app_released = True
         self.signer = AppleSigner()
         self._api_key = ec.generate_private_key(ec.SECP256R1())
         self.add_route("GET", r"/(\w+)/inApps/v1/subscriptions/(\d+)", self._get_statuses)
 
-    def create_environment(self, credentials_directory):
+    def create_environment(self, credentials_directory: Path) -> dict[str, str]:
         """Write the credential files and return the variables that select this server."""
         private_key_file = credentials_directory / "apple-key.p8"
         private_key_file.write_bytes(serialize_private_key(self._api_key))
@@ -65,17 +66,22 @@ class AppleServer(LocalServer):
             "APPLE_SANDBOX_URL": f"{self.url}/Sandbox",
         }
 
-    def sign_notification(self, subscription, notification_type="DID_RENEW"):
-        data = {"bundleId": subscription.bundle_id, "environment": subscription.environment}
+    def sign_notification(
+        self, subscription: AppleSubscription, notification_type: str = "DID_RENEW"
+    ) -> str:
+        data: dict[str, object] = {
+            "bundleId": subscription.bundle_id,
+            "environment": subscription.environment,
+        }
         if subscription.environment == "Production":
             data["appAppleId"] = APP_ID
         if notification_type != "TEST":
             data |= self._sign_subscription(subscription)
         return self.signer.sign_payload({"notificationType": notification_type, "data": data})
 
-    def _get_statuses(self, request, environment, transaction_id):
+    def _get_statuses(self, request: Request, environment: str, transaction_id: str) -> Response:
         jwt.decode(
-            request.authorization.token,
+            request.headers["Authorization"].removeprefix("Bearer "),
             jwt.Key.load(self._api_key.public_key(), "ES256"),
             ["ES256"],
             audience="appstoreconnect-v1",
@@ -91,7 +97,7 @@ class AppleServer(LocalServer):
         error = {"errorCode": APIError.TRANSACTION_ID_NOT_FOUND, "errorMessage": "Not found."}
         return create_json_response(error, 404)
 
-    def _sign_subscription(self, subscription):
+    def _sign_subscription(self, subscription: AppleSubscription) -> dict[str, object]:
         shared_claims = {
             "originalTransactionId": subscription.original_transaction_id,
             "productId": subscription.product_id,

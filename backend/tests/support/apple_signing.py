@@ -1,6 +1,7 @@
 """A generated certificate chain that signs payloads in the App Store's format."""
 
 from base64 import b64encode
+from collections.abc import Mapping
 from datetime import UTC, datetime, timedelta
 
 import jwt
@@ -15,7 +16,7 @@ LEAF_MARKER_OID = "1.2.840.113635.100.6.11.1"
 
 
 class AppleSigner:
-    def __init__(self):
+    def __init__(self) -> None:
         self._keys = {
             name: ec.generate_private_key(ec.SECP256R1())
             for name in ("root", "intermediate", "leaf")
@@ -27,12 +28,14 @@ class AppleSigner:
             self.root_certificate_der,
         ]
 
-    def sign_payload(self, payload):
+    def sign_payload(self, payload: Mapping[str, object]) -> str:
         claims = {name: value for name, value in payload.items() if value is not None}
         headers = {"x5c": [b64encode(certificate).decode() for certificate in self._chain]}
         return jwt.encode(claims, jwt.Key.load(self._keys["leaf"], "ES256"), "ES256", headers)
 
-    def _create_certificate(self, subject, issuer, marker_oid=None):
+    def _create_certificate(
+        self, subject: str, issuer: str, marker_oid: str | None = None
+    ) -> bytes:
         is_authority = subject != "leaf"
         public_key = self._keys[subject].public_key()
         issuer_key = self._keys[issuer]

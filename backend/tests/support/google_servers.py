@@ -5,26 +5,34 @@ import secrets
 import time
 from dataclasses import dataclass
 from functools import cache
+from pathlib import Path
 
 import jwt
 from cryptography.hazmat.primitives.asymmetric import rsa
-from werkzeug import Response
+from werkzeug import Request, Response
 
 from app.integrations.store_settings import APPLICATION_ID
-from tests.support.local_server import LocalServer, create_json_response, serialize_private_key
+from tests.support.local_server import (
+    LocalServer,
+    RouteHandler,
+    create_json_response,
+    serialize_private_key,
+)
 
 PROJECT_ID = "rispondo-test"
 MAX_FCM_PAYLOAD_BYTES = 4096
 
 
 @cache
-def _get_private_key():
+def _get_private_key() -> rsa.RSAPrivateKey:
     return rsa.generate_private_key(public_exponent=65537, key_size=2048)
 
 
 def build_play_line_item(
-    product_id="premium", base_plan_id="monthly", expiry_time="2100-01-01T00:00:00.000Z"
-):
+    product_id: str = "premium",
+    base_plan_id: str = "monthly",
+    expiry_time: str | None = "2100-01-01T00:00:00.000Z",
+) -> dict[str, object]:
     return {
         "productId": product_id,
         "offerDetails": {"basePlanId": base_plan_id},
@@ -33,7 +41,7 @@ def build_play_line_item(
     }
 
 
-def build_play_purchase(state="ACTIVE", **fields):
+def build_play_purchase(state: str = "ACTIVE", **fields: object) -> dict[str, object]:
     return {
         "subscriptionState": f"SUBSCRIPTION_STATE_{state}",
         "acknowledgementState": "ACKNOWLEDGEMENT_STATE_PENDING",
@@ -43,13 +51,13 @@ def build_play_purchase(state="ACTIVE", **fields):
 
 
 class _GoogleServer(LocalServer):
-    def __init__(self, scope):
+    def __init__(self, scope: str) -> None:
         super().__init__()
         self._scope = f"https://www.googleapis.com/auth/{scope}"
         self._access_token = secrets.token_urlsafe()
         self.add_route("POST", "/token", self._issue_access_token)
 
-    def _write_service_account(self, path):
+    def _write_service_account(self, path: Path) -> str:
         service_account = {
             "type": "service_account",
             "project_id": PROJECT_ID,
@@ -60,15 +68,17 @@ class _GoogleServer(LocalServer):
         path.write_text(json.dumps(service_account))
         return str(path)
 
-    def _add_authenticated_route(self, method, path_pattern, handler):
-        def handle_request(request, *groups):
+    def _add_authenticated_route(
+        self, method: str, path_pattern: str, handler: RouteHandler
+    ) -> None:
+        def handle_request(request: Request, *groups: str) -> Response:
             if request.headers.get("Authorization") != f"Bearer {self._access_token}":
                 return Response(status=401)
             return handler(request, *groups)
 
         self.add_route(method, path_pattern, handle_request)
 
-    def _issue_access_token(self, request):
+    def _issue_access_token(self, request: Request) -> Response:
         claims = jwt.decode(
             request.form["assertion"],
             jwt.Key.load(_get_private_key().public_key(), "RS256"),
@@ -83,9 +93,9 @@ class _GoogleServer(LocalServer):
 class GooglePlayServer(_GoogleServer):
     """Serves `purchases`, a mapping from purchase token to `build_play_purchase` result."""
 
-    def __init__(self):
+    def __init__(self) -> None:
         super().__init__("androidpublisher")
-        self.purchases = {}
+        self.purchases: dict[str, dict[str, object]] = {}
         prefix = f"/androidpublisher/v3/applications/{APPLICATION_ID}/purchases"
         self._add_authenticated_route(
             "GET", f"{prefix}/subscriptionsv2/tokens/(.+)", self._get_purchase
@@ -96,17 +106,17 @@ class GooglePlayServer(_GoogleServer):
             self._acknowledge_purchase,
         )
 
-    def create_environment(self, credentials_directory):
+    def create_environment(self, credentials_directory: Path) -> dict[str, str]:
         """Write the credential file and return the variables that select this server."""
         path = self._write_service_account(credentials_directory / "google-play.json")
         return {"GOOGLE_PLAY_SERVICE_ACCOUNT_FILE": path, "GOOGLE_PLAY_URL": self.url}
 
-    def _get_purchase(self, _request, token):
+    def _get_purchase(self, _request: Request, token: str) -> Response:
         if token not in self.purchases:
             return create_json_response({"error": {"code": 400, "message": "Invalid Value"}}, 400)
         return create_json_response(self.purchases[token])
 
-    def _acknowledge_purchase(self, _request, token):
+    def _acknowledge_purchase(self, _request: Request, token: str) -> Response:
         self.purchases[token]["acknowledgementState"] = "ACKNOWLEDGEMENT_STATE_ACKNOWLEDGED"
         return Response(status=204)
 
@@ -121,21 +131,21 @@ class FcmDelivery:
 class FcmServer(_GoogleServer):
     """Appends each accepted message to `deliveries`."""
 
-    def __init__(self):
+    def __init__(self) -> None:
         super().__init__("firebase.messaging")
-        self.deliveries = []
-        self.unregistered_tokens = set()
+        self.deliveries: list[FcmDelivery] = []
+        self.unregistered_tokens: set[str] = set()
         self._add_authenticated_route(
             "POST", f"/v1/projects/{PROJECT_ID}/messages:send", self._accept_message
         )
 
-    def create_environment(self, credentials_directory):
+    def create_environment(self, credentials_directory: Path) -> dict[str, str]:
         """Write the credential file and return the variables that select this server."""
         path = self._write_service_account(credentials_directory / "fcm.json")
         return {"FCM_SERVICE_ACCOUNT_FILE": path, "FCM_URL": self.url}
 
-    def _accept_message(self, request):
-        message = request.json["message"]
+    def _accept_message(self, request: Request) -> Response:
+        message = request.get_json()["message"]
         has_only_strings = all(isinstance(value, str) for value in message["data"].values())
         if not has_only_strings or len(request.data) > MAX_FCM_PAYLOAD_BYTES:
             return _create_fcm_error(400, "INVALID_ARGUMENT")
@@ -145,7 +155,7 @@ class FcmServer(_GoogleServer):
         return create_json_response({"name": f"projects/{PROJECT_ID}/messages/1"})
 
 
-def _create_fcm_error(status_code, error_code):
+def _create_fcm_error(status_code: int, error_code: str) -> Response:
     detail = {
         "@type": "type.googleapis.com/google.firebase.fcm.v1.FcmError",
         "errorCode": error_code,

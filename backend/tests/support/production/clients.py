@@ -46,6 +46,9 @@ class AppClient(HttpClient):
         self._stack = stack
         self._push_token = uuid4().hex
         self._session.verify = str(stack.proxy.authority_path)
+        self.socket = socketio.Client(
+            reconnection=False, handle_sigint=False, http_session=self._session
+        )
 
     def request_code(self) -> requests.Response:
         return self.send_request("POST", "/auth/code", json={"email": self.email})
@@ -77,24 +80,24 @@ class AppClient(HttpClient):
         messages = [delivery.message for delivery in self._stack.fcm.deliveries]
         return [item["data"]["kind"] for item in messages if item["token"] == self._push_token]
 
-    @contextmanager
-    def listen_for_changes(self) -> Iterator[list[str]]:
-        """Open a socket and yield a list that collects the resources of its live events."""
-        resources: list[str] = []
-        client = socketio.Client(
-            reconnection=False, handle_sigint=False, http_session=self._session
-        )
-        client.on("changed", lambda event: resources.extend(event["resources"]))
-        client.connect(
+    def connect_socket(self) -> None:
+        self.socket.connect(
             self._base_url,
             auth={"token": self.token},
             transports=["websocket"],
             wait_timeout=REQUEST_TIMEOUT_S,
         )
+
+    @contextmanager
+    def listen_for_changes(self) -> Iterator[list[str]]:
+        """Connect `socket` and yield a list that collects the resources of its live events."""
+        resources: list[str] = []
+        self.socket.on("changed", lambda event: resources.extend(event["resources"]))
+        self.connect_socket()
         try:
             yield resources
         finally:
-            client.disconnect()
+            self.socket.disconnect()
 
 
 def create_subscriber(stack: ProductionStack, product_id: str) -> AppClient:

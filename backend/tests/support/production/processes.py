@@ -11,6 +11,7 @@ import psutil
 from tests.support.polling import wait_until
 
 START_TIMEOUT_S = 240
+LOG_TIMEOUT_S = 120
 
 
 class ServerProcess:
@@ -57,6 +58,12 @@ class ServerProcess:
                 stderr=subprocess.STDOUT,
             )
 
+    def restart(self) -> None:
+        """Kill the server if it runs, start it on the same port and data, and wait for it."""
+        self.kill()
+        self.start()
+        self.wait_until_ready()
+
     def is_ready(self) -> bool:
         return self._ready_text in self.read_log()
 
@@ -68,6 +75,13 @@ class ServerProcess:
     def read_log(self) -> str:
         """Return the output since the latest start."""
         return self._log_path.read_bytes()[self._log_offset :].decode(errors="replace")
+
+    @contextmanager
+    def expect_log(self, text: str, count: int = 1) -> Iterator[None]:
+        """On exit, wait until the server has logged `text` `count` times since entry."""
+        offset = len(self.read_log())
+        yield
+        wait_until(lambda: self.read_log().count(text, offset) >= count, LOG_TIMEOUT_S)
 
     def list_children(self) -> list[psutil.Process]:
         return psutil.Process(self.process.pid).children(recursive=True)
@@ -93,8 +107,7 @@ class ServerProcess:
         try:
             yield
         finally:
-            self.start()
-            self.wait_until_ready()
+            self.restart()
 
     @contextmanager
     def simulate_hang(self) -> Iterator[None]:
