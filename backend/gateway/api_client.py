@@ -38,6 +38,7 @@ class AnswerDecision(BaseModel):
     action: Literal["play", "record"]
     call_id: UUID | None = None
     prompt_key: str
+    fallback_prompt_key: str | None = None
     max_duration_s: int
 
 

@@ -93,13 +93,22 @@ class CallHandler:
         decision: AnswerDecision,
         entry: SpoolEntry | None,
     ) -> None:
-        prompt = PROMPT_PADDING + await self._api.get_prompt(decision.prompt_key) + PROMPT_PADDING
+        prompt = PROMPT_PADDING + await self._load_prompt(decision) + PROMPT_PADDING
         await dialog.answer_call(stream)
         if decision.action == "record" and entry:
             await dialog.wait_for(stream.play_audio(prompt + BEEP))
             await record_message(dialog, stream, Recorder(entry.file, decision.max_duration_s))
         else:
             await dialog.wait_for(stream.play_audio(prompt))
+
+    async def _load_prompt(self, decision: AnswerDecision) -> bytes:
+        try:
+            return await self._api.get_prompt(decision.prompt_key)
+        except ApiError as error:
+            if decision.fallback_prompt_key is None:
+                raise
+            logger.warning("prompt_unavailable", error=str(error))
+            return await self._api.get_prompt(decision.fallback_prompt_key)
 
 
 async def record_message(dialog: Dialog, stream: MediaStream, recorder: Recorder) -> None:

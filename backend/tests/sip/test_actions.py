@@ -35,6 +35,15 @@ def test_play_sends_the_prompt_without_a_beep_and_hangs_up(
     assert telephony_server.wait_for_end_event() == {"has_recording": False}
 
 
+def test_fallback_replaces_an_unavailable_prompt(gateway, telephony_server, run_sipp, peer):
+    keys = {"prompt_key": "unavailable", "fallback_prompt_key": "greeting"}
+    telephony_server.decision |= {"action": "play", **keys}
+
+    run_sipp(gateway, exchange_invite(create_sdp(peer.port)), receive_bye())
+
+    assert peer.has_received(PROMPT)
+
+
 def test_call_that_the_api_did_not_store_has_no_end_event(gateway, telephony_server, run_sipp):
     telephony_server.decision |= {"action": "play", "call_id": None}
 
@@ -60,7 +69,7 @@ def test_record_plays_prompt_and_beep_then_stores_the_exact_samples(
 
 
 def test_hang_up_during_the_greeting_leaves_no_recording(gateway, telephony_server, run_sipp):
-    telephony_server.prompt_wav = encode_wav(load_speech(duration_s=30))
+    telephony_server.prompts["greeting"] = encode_wav(load_speech(duration_s=30))
     g711_audio = encode_g711(load_speech(duration_s=1))
 
     run_sipp(gateway, exchange_invite(), stream_audio(1), send_bye(), g711_audio=g711_audio)

@@ -27,7 +27,7 @@ def test_call_gets_503_when_the_decision_times_out(start_gateway, telephony_serv
 
 
 def test_call_with_an_unusable_prompt_gets_503_and_is_ended(gateway, telephony_server, run_sipp):
-    telephony_server.prompt_wav = b"<html/>"
+    telephony_server.prompts["greeting"] = b"<html/>"
 
     run_sipp(gateway, REFUSED_INVITE)
 

@@ -29,7 +29,8 @@ class GatewayProcess:
         self.sip_port = find_free_port(socket.SOCK_DGRAM)
         self.spool_directory = directory / "spool"
         self.log_path = directory / f"gateway-{self.sip_port}.log"
-        self._metrics_port = find_free_port()
+        metrics_port = find_free_port()
+        self.metrics_url = f"http://{LOOPBACK_HOST}:{metrics_port}/metrics"
         self._settings = {
             "API_URL": api_url,
             "TELEPHONY_SECRET": secret,
@@ -40,7 +41,7 @@ class GatewayProcess:
             "SPOOL_RETRY_INTERVAL_S": 0.5,
             # A loaded test machine must not turn a slow decision into a 503.
             "DECISION_TIMEOUT_S": 20,
-            "GATEWAY_METRICS_PORT": self._metrics_port,
+            "GATEWAY_METRICS_PORT": metrics_port,
             **settings,
         }
 
@@ -79,7 +80,7 @@ class GatewayProcess:
 
     def read_metric(self, name: str, **labels: str) -> float | None:
         """Return the sample `rispondo_gateway_<name>`, or None if it is absent."""
-        text = requests.get(f"http://{LOOPBACK_HOST}:{self._metrics_port}", timeout=10).text
+        text = requests.get(self.metrics_url, timeout=10).text
         for family in text_string_to_metric_families(text):
             for sample in family.samples:
                 if (sample.name, sample.labels) == (f"rispondo_gateway_{name}", labels):

@@ -21,7 +21,7 @@ class TelephonyServer(LocalServer):
         self.decision = {"action": "record", "prompt_key": "greeting", "max_duration_s": 120}
         self.decision_allowed = threading.Event()
         self.decision_allowed.set()
-        self.prompt_wav = encode_wav(PROMPT)
+        self.prompts = {"greeting": encode_wav(PROMPT)}
         self.upload_status_code = 204
         self.end_status_code = 204
         self.calls = []
@@ -53,7 +53,9 @@ class TelephonyServer(LocalServer):
 
     def _get_prompt(self, _request, prompt_key):
         self.prompt_keys.append(prompt_key)
-        return Response(self.prompt_wav, content_type="audio/wav")
+        if prompt_key not in self.prompts:
+            return Response(status=404)
+        return Response(self.prompts[prompt_key], content_type="audio/wav")
 
     def _store_recording(self, request, _call_id):
         status_code = self.upload_status_code
