@@ -32,7 +32,11 @@ export function useUpdateLine() {
 
 export function useReportForwardingDeactivated() {
   const resetForwarding = useResetForwarding();
-  return useMutation({ mutationFn: reportForwardingDeactivated, onSuccess: resetForwarding });
+  return useMutation({
+    mutationFn: reportForwardingDeactivated,
+    onSuccess: resetForwarding,
+    meta: { showErrorToast: false },
+  });
 }
 
 export function useIsOnDelayedNetwork(): boolean {

@@ -65,6 +65,15 @@ describe('forwarding deactivation', () => {
     expect(services.links.openedUrls).toEqual(['tel:%23%23004%23']);
   });
 
+  test('an offline confirmation says that the code still applies', async () => {
+    await setConnected(await renderSettingsTab(), false);
+
+    await pressButton('Disattiva inoltro');
+    await pressButton('L’ho già composto');
+
+    expect(await screen.findByText(/Il codice vale comunque/)).toBeOnTheScreen();
+  });
+
   test('the line is unverified after the user confirms', async () => {
     serveAccountUpdate('DELETE /me/forwarding', buildMe({ forwarding_verified: false }));
     await renderSettingsTab();

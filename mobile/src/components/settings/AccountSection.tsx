@@ -27,6 +27,7 @@ export function AccountSection() {
           tone="neutral"
           title={t('auth:signOut')}
           subtitle={email}
+          subtitleLineCount={1}
           onPress={() => setIsSignOutOpen(true)}
         />
         <SettingsRow

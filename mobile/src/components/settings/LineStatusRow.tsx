@@ -5,7 +5,7 @@ import { useCurrentTime } from '../../hooks/useCurrentTime';
 import type { Tone } from '../../theme';
 import { formatRelativeDate } from '../../utils/date';
 import { formatPhoneNumber } from '../../utils/phoneNumber';
-import { Badge, IconTile, ListItem, type IconName } from '../ui';
+import { Badge, IconTile, ListItem, useIsShortScreen, type IconName } from '../ui';
 
 const STATUS_APPEARANCES = {
   active: { icon: 'phone-forward-outline', tone: 'success' },
@@ -17,10 +17,12 @@ export function LineStatusRow({ onPress }: { onPress?: () => void }) {
   const { t } = useTranslation(['settings', 'setup']);
   const { phone_e164, network, forwarding_verified, last_forwarded_call_at } = useMe();
   const { isActive } = useRights();
+  const isCompact = useIsShortScreen();
   const currentTime = useCurrentTime();
   const forwardingStatus = forwarding_verified ? 'active' : 'unverified';
   const status = isActive ? forwardingStatus : 'suspended';
   const { icon, tone } = STATUS_APPEARANCES[status];
+  const badge = <Badge tone={tone} label={t(`line.statuses.${status}`)} />;
   const titleParts = [
     phone_e164 !== null && formatPhoneNumber(phone_e164),
     network !== null && network !== 'other' && t(`setup:networks.${network}`),
@@ -37,7 +39,8 @@ export function LineStatusRow({ onPress }: { onPress?: () => void }) {
             })
       }
       leading={<IconTile icon={icon} tone={tone} size={36} />}
-      trailing={<Badge tone={tone} label={t(`line.statuses.${status}`)} />}
+      badge={isCompact && badge}
+      trailing={!isCompact && badge}
       onPress={onPress}
     />
   );

@@ -6,6 +6,7 @@ interface SettingsRowProps {
   tone?: Tone;
   title: string;
   subtitle?: string;
+  subtitleLineCount?: number;
   /** The row opens a page outside the app. */
   isExternal?: boolean;
   disabled?: boolean;

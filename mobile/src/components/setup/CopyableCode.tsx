@@ -3,11 +3,12 @@ import { View } from 'react-native';
 
 import { useServices } from '../../services/context';
 import { createThemedStyles } from '../../theme';
-import { IconButton, showToast, Text } from '../ui';
+import { IconButton, showToast, Text, useIsShortScreen } from '../ui';
 
 export function CopyableCode({ code }: { code: string }) {
   const { t } = useTranslation('setup');
   const styles = useStyles();
+  const isCompact = useIsShortScreen();
   const { clipboard } = useServices();
 
   function copyCode() {
@@ -17,7 +18,7 @@ export function CopyableCode({ code }: { code: string }) {
 
   return (
     <View style={styles.container}>
-      <Text selectable variant="code" style={styles.code}>
+      <Text selectable variant="code" style={[styles.code, isCompact && styles.compactCode]}>
         {code}
       </Text>
       <IconButton
@@ -38,6 +39,7 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     borderRadius: radii.control,
     backgroundColor: colors.primaryTint,
   },
+  code: { flex: 1 },
   // The longest code then fits on one line of a 320 pt screen.
-  code: { flex: 1, fontSize: 15, letterSpacing: -0.7 },
+  compactCode: { fontSize: 14 },
 }));

@@ -7,7 +7,7 @@ import { useServices } from '../../services/context';
 import { markCodeDialled } from '../../store/setup';
 import { FORWARDING_CONDITIONS, type ForwardingCondition } from '../../utils/forwardingCodes';
 import { ScreenIntro } from '../ScreenIntro';
-import { Button, Screen } from '../ui';
+import { Button, Screen, useIsShortScreen } from '../ui';
 import { CopyableCode } from './CopyableCode';
 import { DialCodeActions } from './DialCodeActions';
 import { ForwardingConditionCard } from './ForwardingConditionCard';
@@ -29,6 +29,7 @@ export function ForwardingCodes({
 }: ForwardingCodesProps) {
   const { t } = useTranslation('setup', { keyPrefix: 'codes' });
   const { haptics } = useServices();
+  const isShortScreen = useIsShortScreen();
   const scrollViewRef = useRef<ScrollView>(null);
   const codes = useForwardingCodes();
   const [selectedCondition, setSelectedCondition] = useState<ForwardingCondition | null>(null);
@@ -37,12 +38,12 @@ export function ForwardingCodes({
     codes.find(({ isDialled }) => !isDialled);
   const expandedCondition = expandedCode?.condition;
 
-  // On a small screen, the cards after the first are below the visible area.
+  // On a short screen, the cards after the first are below the visible area.
   useEffect(() => {
-    if (expandedCondition !== FORWARDING_CONDITIONS[0]) {
+    if (isShortScreen && expandedCondition !== FORWARDING_CONDITIONS[0]) {
       scrollViewRef.current?.scrollToEnd();
     }
-  }, [expandedCondition]);
+  }, [expandedCondition, isShortScreen]);
 
   function confirmCode({ condition, code }: ForwardingCode) {
     haptics.trigger('success');

@@ -6,7 +6,7 @@ import { useCountdown } from '../../hooks/useCountdown';
 import { createThemedStyles } from '../../theme';
 import { formatDuration } from '../../utils/date';
 import { formatPhoneNumber } from '../../utils/phoneNumber';
-import { ProgressRing, Text } from '../ui';
+import { Icon, ProgressRing, Text } from '../ui';
 
 const CHECK_DURATION_SECONDS = 120;
 const RING_SCREEN_HEIGHT_RATIO = 0.27;
@@ -33,6 +33,7 @@ export function TestCallCountdown({ deadlineMs, phoneNumber }: TestCallCountdown
         progress={remainingSeconds / CHECK_DURATION_SECONDS}
         label={t('remainingTime', { remainingTime })}
       >
+        <Icon name="phone-in-talk" size={28} color="primary" />
         <Text variant="hero" style={styles.time}>
           {remainingTime}
         </Text>

@@ -19,6 +19,11 @@ export function DeactivateForwardingScreen({ navigation }: ScreenProps<'Deactiva
     navigation.popToTop();
   }
 
+  // The generic message would suggest that the deactivation itself failed.
+  function showFailure() {
+    showToast(t('reportFailed'), 'error');
+  }
+
   return (
     <Screen
       header={<ScreenHeader title={t('title')} onBack={navigation.goBack} />}
@@ -26,7 +31,9 @@ export function DeactivateForwardingScreen({ navigation }: ScreenProps<'Deactiva
         <DialCodeActions
           code={DEACTIVATION_CODE}
           isConfirming={report.isPending}
-          onConfirm={() => report.mutate(undefined, { onSuccess: handleReported })}
+          onConfirm={() =>
+            report.mutate(undefined, { onSuccess: handleReported, onError: showFailure })
+          }
         />
       }
     >

@@ -6,6 +6,7 @@ import { ScreenIntro } from '../../components/ScreenIntro';
 import { DeactivationCodeCard } from '../../components/settings/DeactivationCodeCard';
 import { DeletionSummary } from '../../components/settings/DeletionSummary';
 import { DialCodeActions } from '../../components/setup/DialCodeActions';
+import { ForwardingDiagram } from '../../components/setup/ForwardingDiagram';
 import { Button, ConfirmSheet, Screen, ScreenHeader, StepIndicator } from '../../components/ui';
 import { useDeleteAccount } from '../../hooks/account';
 import { useMe } from '../../hooks/me';
@@ -42,6 +43,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
       >
         <ScreenIntro {...t('forwarding', { returnObjects: true })} />
         <DeactivationCodeCard />
+        <ForwardingDiagram />
       </Screen>
     );
   }

@@ -12,14 +12,12 @@ import { NotificationSection } from '../../components/settings/NotificationSecti
 import { PlanRow } from '../../components/settings/PlanRow';
 import { SettingsRow } from '../../components/settings/SettingsRow';
 import { ThemeSection } from '../../components/settings/ThemeSection';
-import { RowGroup, Screen, ScreenHeader, SectionTitle, Text } from '../../components/ui';
-import { useRights } from '../../hooks/me';
+import { RowGroup, Screen, ScreenHeader, SectionTitle } from '../../components/ui';
 
 export function SettingsScreen() {
   const { t } = useTranslation('settings');
   const navigation = useNavigation();
   const queryClient = useQueryClient();
-  const { isActive } = useRights();
 
   return (
     <Screen
@@ -29,14 +27,7 @@ export function SettingsScreen() {
       <OfflineBanner />
       <GraceBanner />
       <RowGroup>
-        <PlanRow
-          trailing={
-            <Text variant="bodySmall" weight="semibold" color="primary">
-              {t(isActive ? 'subscription.manage' : 'subscription.renew')}
-            </Text>
-          }
-          onPress={() => navigation.navigate('Subscription')}
-        />
+        <PlanRow onPress={() => navigation.navigate('Subscription')} />
       </RowGroup>
 
       <SectionTitle title={t('line.title')} />
