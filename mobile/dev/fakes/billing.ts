@@ -65,6 +65,7 @@ export function createFakeBilling(storage: OfflineCache): FakeBilling {
   }
 
   const billing: FakeBilling = {
+    store: 'apple',
     storeState: 'available',
     purchaseOutcome: 'success',
     accountId: null,

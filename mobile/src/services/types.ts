@@ -25,6 +25,7 @@ export type PurchaseResult =
 
 /** Every method that returns a promise rejects when the store is unreachable. */
 export interface Billing {
+  readonly store: StoreTransaction['store'];
   /** Sets the user id that later purchases carry to the store. */
   setAccountId(accountId: string): void;
   getPlans(): Promise<StorePlan[]>;

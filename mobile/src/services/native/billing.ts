@@ -44,6 +44,8 @@ export function createBilling(): Billing {
   }
 
   return {
+    store,
+
     setAccountId(accountId) {
       currentAccountId = accountId;
     },
