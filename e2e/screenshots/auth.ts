@@ -17,7 +17,7 @@ defineScene('auth/welcome', async ({ app, page }) => {
 defineScene('auth/welcome-invalid-email', async ({ app, page }) => {
   await app.launch();
   await requestCode(page, 'giulia@example');
-  await expect(page.getByText('Questa e-mail non è valida.')).toBeVisible();
+  await expect(page.getByText('Controlla l’e-mail: non è valida.')).toBeVisible();
 });
 
 defineScene('auth/welcome-session-expired', async ({ app, page, server }) => {
@@ -61,4 +61,10 @@ defineScene('auth/account-loading', async ({ app, page }) => {
 defineScene('auth/account-offline', async ({ app, page }) => {
   await app.launchWithAccount({ withSampleData: false, isConnected: false });
   await expect(page.getByRole('button', { name: 'Esci dall’account' })).toBeVisible();
+});
+
+defineScene('auth/rendering-error', async ({ app, page }) => {
+  await page.route('/me', (route) => route.fulfill({ json: {} }));
+  await app.launchWithAccount({ withSampleData: false });
+  await expect(page.getByRole('button', { name: 'Ricarica l’app' })).toBeVisible();
 });

@@ -29,9 +29,9 @@ test('the address is trimmed and lower-cased', async () => {
 
 test.each([
   ['', /Scrivi la tua e-mail/],
-  ['giulia@example', /Questa e-mail non è valida/],
-  ['giulia rossi@example.com', /Questa e-mail non è valida/],
-  ['giulia@example,com', /Questa e-mail non è valida/],
+  ['giulia@example', /Controlla l’e-mail: non è valida/],
+  ['giulia rossi@example.com', /Controlla l’e-mail: non è valida/],
+  ['giulia@example,com', /Controlla l’e-mail: non è valida/],
 ])('address %j is refused without a request', async (emailText, expectedError) => {
   await renderApp({ isSignedIn: false });
 
@@ -44,7 +44,7 @@ test.each([
 test.each([
   [429, 'rate_limited', /Troppi tentativi/],
   [503, 'mail_unavailable', /non riesco a inviare l’e-mail/],
-  [422, 'validation_failed', /Questa e-mail non è valida/],
+  [422, 'validation_failed', /Controlla l’e-mail: non è valida/],
 ] as const)('status %d with %s is explained on Welcome', async (status, code, expectedError) => {
   server.fail('POST /auth/code', status, code);
   await renderApp({ isSignedIn: false });
@@ -82,6 +82,16 @@ test.each([
 
   expect(await screen.findByText(expectedError)).toBeOnTheScreen();
   expect(screen.getByLabelText('Codice di 6 cifre')).toHaveDisplayValue('');
+});
+
+test('a refused code triggers the error haptic', async () => {
+  server.fail('POST /auth/verify', 400, 'invalid_code');
+  const { haptics } = await renderApp({ isSignedIn: false });
+  await requestCode();
+
+  await enterCode('000000');
+
+  await waitFor(() => expect(haptics.triggeredKinds).toEqual(['error']));
 });
 
 test('a code can be submitted again after a network error', async () => {

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useRequestCode } from '../../hooks/auth';
 import { useCountdown } from '../../hooks/useCountdown';
+import { createThemedStyles } from '../../theme';
 import { formatDuration } from '../../utils/date';
-import { Button, showToast } from '../ui';
+import { Button, showToast, Text } from '../ui';
 
 const RESEND_DELAY_MS = 30_000;
 
@@ -16,10 +17,10 @@ interface ResendCodeButtonProps {
 /** Mount it when the first code is sent: its countdown starts then. */
 export function ResendCodeButton({ email, onSent }: ResendCodeButtonProps) {
   const { t } = useTranslation('auth');
+  const styles = useStyles();
   const codeRequest = useRequestCode();
   const [sentAtMs, setSentAtMs] = useState(Date.now);
   const remainingSeconds = useCountdown(sentAtMs + RESEND_DELAY_MS);
-  const isWaiting = remainingSeconds > 0;
 
   function handleSent() {
     setSentAtMs(Date.now());
@@ -27,17 +28,23 @@ export function ResendCodeButton({ email, onSent }: ResendCodeButtonProps) {
     onSent();
   }
 
+  if (remainingSeconds > 0) {
+    return (
+      <Text weight="semibold" color="textSecondary" align="center" style={styles.countdown}>
+        {t('code.resendCountdown', { duration: formatDuration(remainingSeconds) })}
+      </Text>
+    );
+  }
   return (
     <Button
       variant="plain"
-      label={
-        isWaiting
-          ? t('code.resendCountdown', { duration: formatDuration(remainingSeconds) })
-          : t('code.resend')
-      }
-      disabled={isWaiting}
+      label={t('code.resend')}
       loading={codeRequest.isPending}
       onPress={() => codeRequest.mutate(email, { onSuccess: handleSent })}
     />
   );
 }
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  countdown: { paddingVertical: spacing.rowInset, fontVariant: ['tabular-nums'] },
+}));

@@ -5,7 +5,8 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 import { createThemedStyles } from '../../theme';
 import { GradientCard, Icon, IconTile, ListItem, RowGroup, Text } from '../ui';
 
-const MIN_SCREEN_HEIGHT_FOR_LOGO = 740;
+/** A shorter screen has no room for the logo and the descriptions above the form. */
+const MIN_TALL_SCREEN_HEIGHT = 740;
 /** The height by which the benefits card overlaps the gradient. */
 const CARD_OVERLAP = 80;
 const BENEFITS = [
@@ -14,17 +15,23 @@ const BENEFITS = [
   { name: 'withheld', icon: 'incognito-off', tone: 'warning' },
 ] as const;
 
-export function WelcomeHero() {
+export function WelcomeHero({ showsBenefits }: { showsBenefits: boolean }) {
   const { t } = useTranslation(['auth', 'common']);
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const showsLogo = useSafeAreaFrame().height >= MIN_SCREEN_HEIGHT_FOR_LOGO;
+  const isTallScreen = useSafeAreaFrame().height >= MIN_TALL_SCREEN_HEIGHT;
 
   return (
     <View style={styles.hero}>
-      <GradientCard style={[styles.gradient, { paddingTop: insets.top }]}>
+      <GradientCard
+        style={[
+          styles.gradient,
+          showsBenefits && styles.overlappedGradient,
+          { paddingTop: insets.top },
+        ]}
+      >
         <View style={styles.brand}>
-          {showsLogo && (
+          {isTallScreen && (
             <View style={styles.logo}>
               <Icon name="voicemail" size={50} color="onGradient" />
             </View>
@@ -37,16 +44,18 @@ export function WelcomeHero() {
           </Text>
         </View>
       </GradientCard>
-      <RowGroup>
-        {BENEFITS.map(({ name, icon, tone }) => (
-          <ListItem
-            key={name}
-            leading={<IconTile icon={icon} tone={tone} />}
-            title={t(`welcome.benefits.${name}.title`)}
-            subtitle={t(`welcome.benefits.${name}.description`)}
-          />
-        ))}
-      </RowGroup>
+      {showsBenefits && (
+        <RowGroup>
+          {BENEFITS.map(({ name, icon, tone }) => (
+            <ListItem
+              key={name}
+              leading={<IconTile icon={icon} tone={tone} size={isTallScreen ? 44 : 36} />}
+              title={t(`welcome.benefits.${name}.title`)}
+              subtitle={isTallScreen ? t(`welcome.benefits.${name}.description`) : undefined}
+            />
+          ))}
+        </RowGroup>
+      )}
     </View>
   );
 }
@@ -57,11 +66,10 @@ const useStyles = createThemedStyles(({ colors, spacing }) => ({
     flexGrow: 1,
     justifyContent: 'center',
     marginHorizontal: -spacing.gutter,
-    marginBottom: -CARD_OVERLAP,
-    paddingBottom: CARD_OVERLAP,
     borderTopLeftRadius: 0,
     borderTopRightRadius: 0,
   },
+  overlappedGradient: { marginBottom: -CARD_OVERLAP, paddingBottom: CARD_OVERLAP },
   brand: { alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.md },
   logo: {
     width: 84,

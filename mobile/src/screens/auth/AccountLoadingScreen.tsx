@@ -1,4 +1,4 @@
-import type { UseQueryResult } from '@tanstack/react-query';
+import { useIsRestoring, type UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { QueryFallback } from '../../components/QueryView';
@@ -9,8 +9,13 @@ import { useSignOut } from '../../hooks/auth';
 export function AccountLoadingScreen({ query }: { query: UseQueryResult }) {
   const { t } = useTranslation(['auth', 'common']);
   const signOut = useSignOut();
+  const isRestoringCache = useIsRestoring();
   const hasFailed = query.errorUpdateCount > 0;
 
+  // Restoring takes about one frame, in which a skeleton would only flash.
+  if (isRestoringCache) {
+    return null;
+  }
   return (
     <Screen header={<ScreenHeader title={t('common:appName')} />}>
       <QueryFallback query={query} skeleton={<ListSkeleton rowCount={5} />} />

@@ -38,7 +38,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
         </>
       }
     >
-      <WelcomeHero />
+      <WelcomeHero showsBenefits={!isSessionExpired} />
     </Screen>
   );
 }
