@@ -24,7 +24,7 @@ export function App({ services }: { services: Services }) {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ServicesProvider services={services}>
           <ThemeProvider preference={themePreference}>
-            <ErrorBoundary crashReporter={services.crashReporter}>
+            <ErrorBoundary services={services}>
               <RootNavigator />
             </ErrorBoundary>
             <ToastHost />

@@ -1,10 +1,11 @@
 import { Component, type PropsWithChildren } from 'react';
 
+import { QUERY_CACHE_KEY } from '../../api/queryPersistence';
 import { i18n } from '../../i18n';
-import type { CrashReporter } from '../../services/types';
+import type { Services } from '../../services/types';
 import { EmptyState, Screen } from '../ui';
 
-type ErrorBoundaryProps = PropsWithChildren<{ crashReporter: CrashReporter }>;
+type ErrorBoundaryProps = PropsWithChildren<{ services: Services }>;
 
 /** Reports a rendering error and offers to mount its children again. */
 export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boolean }> {
@@ -15,8 +16,14 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boo
   }
 
   override componentDidCatch(error: Error) {
-    this.props.crashReporter.recordError(error);
+    this.props.services.crashReporter.recordError(error);
   }
+
+  private reloadApp = () => {
+    // Cached data that caused the error would cause it again before any refetch.
+    this.props.services.offlineCache.removeItem(QUERY_CACHE_KEY);
+    this.setState({ hasError: false });
+  };
 
   override render() {
     if (!this.state.hasError) {
@@ -31,7 +38,7 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boo
           description={i18n.t('crash.description')}
           action={{
             label: i18n.t('crash.restart'),
-            onPress: () => this.setState({ hasError: false }),
+            onPress: this.reloadApp,
           }}
         />
       </Screen>
