@@ -1,9 +1,6 @@
 import { apiClient } from './client';
+import type { Schemas } from './types';
 
-export async function savePushToken(registration: {
-  token: string;
-  device: string;
-  platform: 'ios' | 'android';
-}): Promise<void> {
+export async function savePushToken(registration: Schemas['PushTokenRegistration']): Promise<void> {
   await apiClient.put('/push-tokens', registration);
 }

@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 
 import { savePushToken } from '../api/pushTokens';
 import { invalidateResources } from '../api/resources';
+import { closeSheets } from '../components/ui';
 import { navigationRef } from '../navigation/navigationRef';
 import { useServices } from '../services/context';
 import type { PushEvent } from '../services/types';
@@ -48,6 +49,7 @@ export function useUnreadBadge(): void {
 }
 
 function openPushTarget({ kind, messageId }: PushEvent): void {
+  closeSheets();
   if (messageId === undefined) {
     const tabName = kind === 'missed_call' ? 'Calls' : 'Messages';
     navigationRef.navigate('Tabs', { screen: tabName }, { pop: true });

@@ -7,6 +7,7 @@ import { closeWizard } from '../../store/setup';
 import { NEW_ACCOUNT } from '../support/accounts';
 import { buildMe } from '../support/builders';
 import { server } from '../support/fakeServer';
+import { pressButton } from '../support/interactions';
 import { buildMessage, serveMessages } from '../support/messages';
 import { emitChanged, getCurrentRoute, renderApp, returnToForeground } from '../support/renderApp';
 
@@ -89,6 +90,16 @@ describe('a tapped notification', () => {
     act(closeWizard);
 
     await waitFor(() => expect(getCurrentRoute()).toMatchObject(messageRoute));
+  });
+
+  test('closes a sheet that would cover its message', async () => {
+    const { push } = await renderApp({ route: messageRoute });
+    await pressButton('Elimina');
+    await screen.findByText('Elimino il messaggio?');
+
+    await act(async () => push.emit(messageTap));
+
+    expect(screen.queryByText('Elimino il messaggio?')).not.toBeOnTheScreen();
   });
 
   test.each([
