@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { showToast } from '../components/ui';
@@ -7,8 +6,6 @@ import { useServices } from '../services/context';
 interface Dialler {
   /** Resolves to whether the dialler opened, which does not mean that the user dialled. */
   dial(numberOrCode: string): Promise<boolean>;
-  /** Whether the system refused the last `dial`. iOS may refuse codes with `*` or `#`. */
-  isRefused: boolean;
 }
 
 function buildTelUrl(numberOrCode: string): string {
@@ -19,15 +16,12 @@ function buildTelUrl(numberOrCode: string): string {
 export function useDialler({ showErrorToast = true } = {}): Dialler {
   const { t } = useTranslation();
   const { links } = useServices();
-  const [isRefused, setIsRefused] = useState(false);
 
   async function dial(numberOrCode: string) {
     try {
       await links.openUrl(buildTelUrl(numberOrCode));
-      setIsRefused(false);
       return true;
     } catch {
-      setIsRefused(true);
       if (showErrorToast) {
         showToast(t('diallerRefused'), 'error');
       }
@@ -35,5 +29,5 @@ export function useDialler({ showErrorToast = true } = {}): Dialler {
     }
   }
 
-  return { dial, isRefused };
+  return { dial };
 }
