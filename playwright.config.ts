@@ -54,7 +54,8 @@ export default defineConfig({
     {
       // A build loads faster than the dev server's modules and does not reload on a file change.
       name: 'preview',
-      command: 'npx vite build mobile/dev/preview --logLevel error && npx vite preview mobile/dev/preview',
+      command:
+        'npx vite build mobile/dev/preview --logLevel error && npx vite preview mobile/dev/preview --logLevel silent',
       url: `${previewUrl}/preview/`,
       env: serverEnvironment,
       timeout: 180_000,

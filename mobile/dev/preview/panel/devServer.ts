@@ -14,7 +14,13 @@ export interface TestAccount {
 export interface SentPush {
   id: string;
   token: string;
-  data: { kind: PushEvent['kind']; title: string; body: string; message_id?: string };
+  data: {
+    kind: PushEvent['kind'];
+    notification_id: string;
+    title: string;
+    body: string;
+    message_id?: string;
+  };
 }
 
 /** The response of `GET /dev/state`. Lists are ordered newest first. */
