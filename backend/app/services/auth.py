@@ -12,6 +12,7 @@ from app.models import Profile, Subscription, db
 from app.services.context import get_current_time
 from app.services.sessions import replace_sessions, start_session
 from app.services.sign_in_codes import consume_code
+from app.services.transactions import lock_profile
 
 password_hasher = PasswordHasher()
 
@@ -27,7 +28,8 @@ def sign_in_with_password(email: str, password: str) -> str:
     password_hash = profile.password_hash if profile else None
     # Verifying a hash in every case keeps the response time from revealing the account.
     is_match = _verify_password(password_hash or _get_random_hash(), password)
-    if profile is None or not is_match:
+    # A password change during the verification would not revoke the new session.
+    if profile is None or not is_match or lock_profile(profile.id).password_hash != password_hash:
         raise ApiError(ErrorCode.INVALID_CREDENTIALS, "email and password match no account")
     return start_session(profile.id)
 

@@ -1,6 +1,9 @@
 import pytest
+from sqlalchemy import update
 
+from app.models import Profile
 from tests.support.clients import BearerClient, get_error
+from tests.support.races import commit_during_request
 
 PASSWORD = "cavallo batteria 7"
 
@@ -51,6 +54,19 @@ def test_setting_a_password_revokes_earlier_sessions(subscriber, set_password):
     set_password()
 
     assert get_error(subscriber.get("/me")) == (401, "unauthorized")
+
+
+def test_previous_password_is_refused_during_a_password_change(
+    app, client, subscriber, set_password
+):
+    set_password()
+    password_change = update(Profile).values(password_hash="another hash")
+
+    response = commit_during_request(
+        app, password_change, lambda: sign_in(client, subscriber.email)
+    )
+
+    assert get_error(response) == (400, "invalid_credentials")
 
 
 def test_setting_a_password_starts_a_new_session(app, set_password):
