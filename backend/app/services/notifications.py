@@ -7,6 +7,7 @@ from sqlalchemy import delete, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from app.core.enums import CallOutcome, DevicePlatform, JobKind
+from app.core.errors import UnauthorizedError
 from app.integrations.push import PermanentPushError, PushNotification, UnregisteredTokenError
 from app.models import AuthSession, Call, Job, Profile, PushToken, Subscription, db
 from app.services.context import get_current_time, get_integrations
@@ -26,6 +27,8 @@ def register_push_token(
 ) -> None:
     """Make `token` the only token of `session`, taking it from any session that had it."""
     lock_profile(session.user_id)
+    if db.session.scalar(select(AuthSession.id).filter_by(id=session.id).with_for_update()) is None:
+        raise UnauthorizedError(f"AuthSession id={session.id} was revoked during the request")
     values = {
         "user_id": session.user_id,
         "session_id": session.id,

@@ -1,12 +1,13 @@
 import pytest
-from sqlalchemy import select
+from sqlalchemy import delete, select
 
 from app.integrations.push import PermanentPushError, RetryablePushError, UnregisteredTokenError
-from app.models import Profile, PushToken, db
+from app.models import AuthSession, Profile, PushToken, db
 from app.services.job_execution import run_job
 from app.services.notifications import PUSH_HANDLER
 from app.services.sessions import start_session
 from tests.support.clients import SubscriberClient, get_error
+from tests.support.races import commit_during_request
 
 
 @pytest.fixture
@@ -147,3 +148,9 @@ def test_abandoned_push_is_recorded_for_monitoring(
 @pytest.mark.parametrize("fields", [{"token": ""}, {"token": "x" * 2049}, {"platform": "web"}])
 def test_malformed_registration_is_refused(subscriber, fields):
     assert get_error(subscriber.register_push_token(**fields)) == (422, "validation_failed")
+
+
+def test_registration_during_a_sign_out_is_unauthorized(app, subscriber):
+    response = commit_during_request(app, delete(AuthSession), subscriber.register_push_token)
+
+    assert get_error(response) == (401, "unauthorized")
