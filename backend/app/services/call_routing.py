@@ -79,7 +79,12 @@ def _lock_called_profile(called_number: str) -> Profile | None:
     service_number = normalize_trunk_number(called_number, get_settings().trunk_number_format)
     if service_number is None:
         return None
-    user_id = db.session.scalar(select(Profile.id).where(Profile.service_number == service_number))
+    user_id = db.session.scalar(
+        select(Profile.id)
+        .where(Profile.service_number == service_number)
+        # Waits for a concurrent deletion or release, and then finds no row.
+        .with_for_update(key_share=True)
+    )
     if user_id is None:
         extend_quarantine(service_number)
         return None

@@ -1,12 +1,15 @@
 from concurrent.futures import ThreadPoolExecutor
 
 import pytest
+from sqlalchemy import delete
 
 from app.core.audio import LINE_SAMPLE_RATE
 from app.core.audio_codec import decode_audio
 from app.core.enums import SubscriptionStatus
+from app.models import Profile
 from app.services.prompts import SystemPrompt
 from tests.support.clients import get_error
+from tests.support.races import commit_during_request
 
 NOT_AVAILABLE = {
     "call_id": None,
@@ -38,6 +41,12 @@ def test_expired_line_plays_not_available_and_stores_no_call(create_subscriber, 
 @pytest.mark.parametrize("called_number", ["+390255509999", "s", ""])
 def test_unassigned_number_plays_not_available(subscriber, telephony, called_number):
     assert telephony.start_call(subscriber, called_number=called_number) == NOT_AVAILABLE
+
+
+def test_call_during_an_account_deletion_plays_not_available(app, subscriber, telephony):
+    decision = commit_during_request(app, delete(Profile), lambda: telephony.start_call(subscriber))
+
+    assert decision == NOT_AVAILABLE
 
 
 def test_call_is_routed_by_called_number_only(subscriber, create_subscriber, telephony):
