@@ -4,7 +4,7 @@ import re
 from dataclasses import dataclass
 
 from app.core.enums import TrunkNumberFormat
-from app.core.phone_numbers import is_foreign_number, normalize_phone_number
+from app.core.phone_numbers import is_e164, is_foreign_number, normalize_phone_number
 
 MAX_CALLER_ID_LENGTH = 32
 # 266696687 spells ANONYMOUS on a keypad.
@@ -27,7 +27,7 @@ class CallerIdentity:
 
     @property
     def is_foreign(self) -> bool:
-        return self.number is not None and is_foreign_number(self.number)
+        return self.number is not None and is_e164(self.number) and is_foreign_number(self.number)
 
 
 def normalize_trunk_number(text: str | None, number_format: TrunkNumberFormat) -> str | None:
