@@ -23,11 +23,6 @@ logger = structlog.get_logger()
 def send_code(email: str) -> None:
     """Send a new code to `email`. If delivery fails, the previous code stays valid."""
     code = f"{secrets.randbelow(10**CODE_LENGTH):0{CODE_LENGTH}d}"
-    try:
-        get_integrations().mailer.send_email(_compose_email(email, code))
-    except MailUnavailableError as error:
-        logger.error("code_delivery_failed", reason=str(error))
-        raise UnavailableError(ErrorCode.MAIL_UNAVAILABLE, "SMTP delivery failed") from error
     values = {
         "code_hash": _hash_code(email, code),
         "expires_at": get_current_time() + timedelta(minutes=CODE_LIFETIME_MINUTES),
@@ -38,6 +33,12 @@ def send_code(email: str) -> None:
         .values(email=email, **values)
         .on_conflict_do_update(index_elements=[SignInCode.email], set_=values)
     )
+    # The row stays locked, so of two concurrent requests the later e-mail has the valid code.
+    try:
+        get_integrations().mailer.send_email(_compose_email(email, code))
+    except MailUnavailableError as error:
+        logger.error("code_delivery_failed", reason=str(error))
+        raise UnavailableError(ErrorCode.MAIL_UNAVAILABLE, "SMTP delivery failed") from error
     db.session.commit()
 
 

@@ -1,7 +1,10 @@
 import pytest
 
+from app.factory import create_app
 from app.models import SignInCode, db
+from app.services.sign_in_codes import delete_expired_codes
 from tests.support.clients import BearerClient, get_error
+from tests.support.ports import find_free_port
 
 EMAIL = "giulia@example.com"
 
@@ -87,6 +90,26 @@ def test_code_is_stored_hashed(app, request_code):
 
     with app.app_context():
         assert code not in db.session.get(SignInCode, EMAIL).code_hash
+
+
+def test_cleanup_deletes_only_expired_codes(app, request_code, clock, call_service):
+    request_code("marco@example.com")
+    clock.advance_time(minutes=10)
+    request_code()
+
+    call_service(delete_expired_codes)
+
+    with app.app_context():
+        assert db.session.query(SignInCode).one().email == EMAIL
+
+
+def test_code_that_cannot_be_stored_is_not_sent(settings, integrations):
+    settings.database_url = f"postgresql://127.0.0.1:{find_free_port()}/rispondo"
+    client = create_app(settings, integrations).test_client()
+
+    response = client.post("/auth/code", json={"email": EMAIL})
+
+    assert (response.status_code, integrations.mailer.emails) == (503, [])
 
 
 def test_mail_outage_is_reported(client, integrations):
