@@ -1,8 +1,11 @@
+import shutil
 from datetime import UTC, datetime
 
 import pytest
 
+from app.integrations.storage import StorageUnavailableError
 from app.services.audio_purge import purge_deleted_audio
+from app.services.monitoring import get_oldest_deletion_age_s
 from app.workers.celery_app import create_celery
 
 
@@ -22,6 +25,14 @@ def purge_after(clock, call_service, integrations):
         return [audio.audio_key for audio in integrations.audio_storage.list_audio()]
 
     return purge
+
+
+@pytest.fixture
+def deleted_message(subscriber, telephony):
+    telephony.place_call(subscriber)
+    [message] = subscriber.list_messages()
+    subscriber.delete(f"/messages/{message['id']}")
+    return message
 
 
 def test_only_the_audio_of_deleted_messages_is_purged(subscriber, telephony, purge_after):
@@ -46,12 +57,30 @@ def test_audio_of_an_upload_in_progress_is_kept(integrations, purge_after):
     assert purge_after(minutes=5) == ["uploading"]
 
 
-def test_repeated_upload_does_not_restore_a_purged_message(subscriber, telephony, purge_after):
-    call_id = telephony.place_call(subscriber)["call_id"]
-    subscriber.delete(f"/messages/{subscriber.list_messages()[0]['id']}")
+@pytest.mark.usefixtures("deleted_message")
+def test_purge_resets_the_deletion_age(purge_after, call_service):
     purge_after(hours=2)
 
-    telephony.upload_recording(call_id)
+    assert call_service(get_oldest_deletion_age_s) == 0
+
+
+@pytest.mark.usefixtures("deleted_message")
+def test_failed_purge_keeps_the_deletion_age(purge_after, call_service, tmp_path):
+    shutil.rmtree(tmp_path)
+    tmp_path.touch()
+
+    with pytest.raises(StorageUnavailableError):
+        purge_after(hours=2)
+
+    assert call_service(get_oldest_deletion_age_s) == 2 * 3600
+
+
+def test_repeated_upload_does_not_restore_a_purged_message(
+    subscriber, telephony, deleted_message, purge_after
+):
+    purge_after(hours=2)
+
+    telephony.upload_recording(deleted_message["call_id"])
 
     assert subscriber.list_messages() == []
 
