@@ -86,9 +86,11 @@ class EncryptedAudioStorage:
 
     def delete_audio(self, audio_keys: Sequence[str]) -> None:
         # A bulk delete on LocalStore stops at the first missing key.
-        for audio_key in audio_keys:
+        is_local = isinstance(self._store, LocalStore)
+        batches = [[audio_key] for audio_key in audio_keys] if is_local else [list(audio_keys)]
+        for batch in batches:
             with _translate_store_errors(), suppress(FileNotFoundError):
-                self._store.delete(audio_key)
+                self._store.delete(batch)
 
     def list_audio(self) -> Iterator[StoredAudio]:
         with _translate_store_errors():

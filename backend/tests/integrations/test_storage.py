@@ -78,6 +78,27 @@ def test_deletion_removes_the_given_keys_and_ignores_missing_ones(storage):
     assert [audio.audio_key for audio in storage.list_audio()] == ["second"]
 
 
+def test_deletion_accepts_an_empty_list(storage):
+    storage.save_audio("first", CONTENT)
+
+    storage.delete_audio([])
+
+    assert storage.load_audio("first") == CONTENT
+
+
+def test_bucket_deletion_sends_one_request_for_1000_keys(httpserver, monkeypatch):
+    configure_s3(monkeypatch, httpserver.url_for("").rstrip("/"))
+    audio_keys = [generate_audio_key() for _ in range(1000)]
+    entries = "".join(f"<Deleted><Key>{audio_key}</Key></Deleted>" for audio_key in audio_keys)
+    httpserver.expect_request("/bucket").respond_with_data(
+        f"<DeleteResult>{entries}</DeleteResult>"
+    )
+
+    EncryptedAudioStorage("s3://bucket", [OLD_KEY]).delete_audio(audio_keys)
+
+    assert len(httpserver.log) == 1
+
+
 def test_listing_reports_the_modification_time(storage):
     storage.save_audio("first", CONTENT)
 
