@@ -5,7 +5,7 @@ from typing import Annotated
 
 from cryptography.fernet import Fernet
 from pydantic import AfterValidator, BeforeValidator, Field, SecretStr
-from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
+from pydantic_settings import BaseSettings, NoDecode
 
 from app.core.enums import Network, TrunkNumberFormat
 
@@ -34,8 +34,6 @@ FernetKey = Annotated[StrongSecret, AfterValidator(check_fernet_key)]
 
 
 class DatabaseSettings(BaseSettings):
-    model_config = SettingsConfigDict(env_ignore_empty=True)
-
     database_url: str = Field(pattern=r"^postgresql(\+psycopg)?://", repr=False)
 
 

@@ -27,7 +27,7 @@ class Mailer(Protocol):
 
 
 class MailSettings(BaseSettings):
-    model_config = SettingsConfigDict(env_prefix="mail_", env_ignore_empty=True)
+    model_config = SettingsConfigDict(env_prefix="mail_")
 
     server: str
     port: int = 587

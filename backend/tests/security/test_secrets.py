@@ -1,8 +1,10 @@
 import pytest
 from cryptography.fernet import Fernet
 
-from app.config import Settings, StorageSettings
+from app.config import Settings, SpeechSettings, StorageSettings
 from app.core.settings import load_settings
+from app.integrations.mail import MailSettings
+from app.integrations.store_settings import AppleSettings
 from tests.support.settings import TEST_SETTINGS
 
 SECRET_VARIABLES = [
@@ -26,6 +28,22 @@ def set_valid_environment(monkeypatch):
 @pytest.mark.parametrize(("settings_class", "variable"), SECRET_VARIABLES)
 def test_missing_secret_stops_start_up_with_its_name(monkeypatch, settings_class, variable):
     monkeypatch.delenv(variable)
+
+    with pytest.raises(SystemExit, match=f"{variable}: Field required"):
+        load_settings(settings_class)
+
+
+@pytest.mark.parametrize(
+    ("settings_class", "variable"),
+    [
+        (AppleSettings, "APPLE_KEY_ID"),
+        (MailSettings, "MAIL_SERVER"),
+        (Settings, "OPERATOR_NAME"),
+        (SpeechSettings, "SPEECH_MODEL_DIRECTORY"),
+    ],
+)
+def test_empty_variable_counts_as_missing(monkeypatch, settings_class, variable):
+    monkeypatch.setenv(variable, "")
 
     with pytest.raises(SystemExit, match=f"{variable}: Field required"):
         load_settings(settings_class)
