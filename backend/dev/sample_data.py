@@ -1,11 +1,9 @@
 """Fills an account with sample groups, greetings, blocks, calls and messages."""
 
-from dataclasses import asdict
 from datetime import datetime, time, timedelta
 from functools import cache
 from uuid import uuid4
 
-from app.core.audio import compute_waveform
 from app.core.audio_codec import encode_m4a
 from app.core.clock import ROME, get_rome_date, get_rome_midnight
 from app.core.enums import (
@@ -19,10 +17,11 @@ from app.core.enums import (
 )
 from app.core.spoken_numbers import merge_spoken_numbers
 from app.integrations.storage import generate_audio_key
-from app.models import BlockEntry, Call, Message, Profile, db
+from app.models import BlockEntry, Call, Profile, db
+from app.models.message import StoredWord
 from app.services import blocks, greetings, group_members, groups
+from app.services.call_completion import add_message
 from app.services.context import get_integrations
-from app.services.usage import increment_message_count
 from dev import sample_calls
 from dev.sample_calls import SampleCall
 from dev.scripts import Script, estimate_word_times, synthesize_script
@@ -114,22 +113,14 @@ def _create_message(call: Call, script: Script, *, read: bool) -> None:
     audio_key = generate_audio_key()
     get_integrations().audio_storage.save_audio(audio_key, _encode_script(script))
     words = merge_spoken_numbers(estimate_word_times(script.value, audio.duration_s))
-    db.session.add(
-        Message(
-            user_id=call.user_id,
-            call_id=call.id,
-            started_at=call.started_at,
-            identified_number=call.identified_number,
-            audio_key=audio_key,
-            duration_s=round(audio.duration_s),
-            waveform=compute_waveform(audio),
-            transcript=" ".join(word.text for word in words),
-            transcript_state=TranscriptState.DONE,
-            words=[asdict(word) for word in words],
-            read=read,
-        )
-    )
-    increment_message_count(call)
+    message = add_message(call, audio_key, audio)
+    message.transcript = " ".join(word.text for word in words)
+    message.transcript_state = TranscriptState.DONE
+    message.words = [
+        StoredWord(text=word.text, start_ms=word.start_ms, phone_number=word.phone_number)
+        for word in words
+    ]
+    message.read = read
 
 
 @cache

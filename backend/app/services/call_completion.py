@@ -62,6 +62,22 @@ def close_stale_calls() -> None:
         _finish_without_message(call)
 
 
+def add_message(call: Call, audio_key: str, audio: Audio) -> Message:
+    """Add the message of `call` to the current transaction, and count it towards the quota."""
+    message = Message(
+        user_id=call.user_id,
+        call_id=call.id,
+        started_at=call.started_at,
+        identified_number=call.identified_number,
+        audio_key=audio_key,
+        duration_s=round(audio.duration_s),
+        waveform=compute_waveform(audio),
+    )
+    db.session.add(message)
+    increment_message_count(call)
+    return message
+
+
 def _get_call(call_id: UUID) -> Call:
     call = db.session.get(Call, call_id)
     if call is None:
@@ -93,18 +109,7 @@ def _finish_with_message(call: Call, audio: Audio) -> None:
     if call.outcome is CallOutcome.MESSAGE:
         db.session.commit()
         return
-    db.session.add(
-        Message(
-            user_id=call.user_id,
-            call_id=call.id,
-            started_at=call.started_at,
-            identified_number=call.identified_number,
-            audio_key=audio_key,
-            duration_s=round(audio.duration_s),
-            waveform=compute_waveform(audio),
-        )
-    )
-    increment_message_count(call)
+    add_message(call, audio_key, audio)
     create_job(JobKind.TRANSCRIPTION, call.user_id, call_id=call.id)
     _commit_outcome(call, CallOutcome.MESSAGE)
 
