@@ -47,7 +47,7 @@ def create_integrations() -> Integrations:
 
 
 configure_logging()
-# The panel's polling and the periodic tasks would bury the addresses and the sign-in codes.
+# Suppresses one INFO record for each poll of the dev panel and each periodic task.
 logging.disable(logging.INFO)
 app = create_app(settings, create_integrations())
 app.register_blueprint(routes.blueprint)

@@ -2,7 +2,7 @@ import click
 from flask.cli import AppGroup
 
 from app.schemas.auth import normalize_email
-from app.services import account_deletion
+from app.services import account_deletion, auth
 
 commands = AppGroup("accounts", help="Manage subscribers' accounts.")
 
@@ -12,10 +12,10 @@ commands = AppGroup("accounts", help="Manage subscribers' accounts.")
 @click.option("--yes", "is_confirmed", is_flag=True, help="Do not ask for confirmation.")
 def delete_account(email: str, is_confirmed: bool) -> None:
     """Delete the account of EMAIL with its rows and audio, on its owner's request."""
-    user_id = account_deletion.find_account_id(email)
-    if user_id is None:
+    profile = auth.find_profile_by_email(email)
+    if profile is None:
         raise click.ClickException(f"No account has email={email}.")
     if not is_confirmed:
         click.confirm(f"Permanently delete {email}?", abort=True)
-    account_deletion.delete_account(user_id, forwarding_deactivated=True)
+    account_deletion.delete_account(profile.id, forwarding_deactivated=True)
     click.echo(f"Deleted {email}. Only its owner can cancel store billing and call forwarding.")

@@ -15,10 +15,6 @@ from app.services.transactions import lock_profile
 logger = structlog.get_logger()
 
 
-def find_account_id(email: str) -> UUID | None:
-    return db.session.scalar(select(Profile.id).where(Profile.email == email))
-
-
 def delete_account(user_id: UUID, *, forwarding_deactivated: bool) -> None:
     acquire_provisioning_lock()
     profile = lock_profile(user_id)

@@ -33,5 +33,4 @@ def commit_changes(user_id: UUID, *resources: Resource) -> None:
     ).all()
     db.session.commit()
     enqueue_new_jobs()
-    if resources:
-        get_integrations().event_publisher.publish_change(session_ids, resources)
+    get_integrations().event_publisher.publish_change(session_ids, resources)
