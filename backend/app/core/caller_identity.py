@@ -7,9 +7,14 @@ from app.core.enums import TrunkNumberFormat
 from app.core.phone_numbers import is_e164, is_foreign_number, normalize_phone_number
 
 MAX_CALLER_ID_LENGTH = 32
-# 266696687 spells ANONYMOUS on a keypad.
-WITHHELD_CALLER_IDS = frozenset(
-    {"", "anonymous", "anonimo", "private", "restricted", "unavailable", "unknown", "266696687"}
+WITHHELD_CALLER_ID = re.compile(
+    """
+    anonymous | blocked | restricted | unavailable | unknown
+    | 266696687 | 2562533 | 7378742833 | 86282452253 | 8656696  # The same words on a keypad.
+    | private | withheld | anonimo | privato | riservato | sconosciuto
+    | 0*  # Empty, or only zeros.
+    """,
+    re.IGNORECASE | re.VERBOSE,
 )
 
 
@@ -40,7 +45,7 @@ def normalize_trunk_number(text: str | None, number_format: TrunkNumberFormat) -
 
 
 def is_withheld_caller_id(caller_id: str) -> bool:
-    return caller_id.strip().removeprefix("+").lower() in WITHHELD_CALLER_IDS
+    return WITHHELD_CALLER_ID.fullmatch(caller_id.strip().removeprefix("+")) is not None
 
 
 def identify_caller(

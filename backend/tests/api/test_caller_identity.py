@@ -80,6 +80,14 @@ def test_placeholder_caller_id_is_withheld_and_hears_the_private_greeting(
     assert call["greeting_id"] == greeting_id
 
 
+@pytest.mark.parametrize("caller_id", ["Sconosciuto", "+7378742833", "0000000000"])
+@pytest.mark.parametrize("privacy", [False, True])
+def test_placeholder_caller_id_is_not_shown_as_a_number(receive_call, caller_id, privacy):
+    call = receive_call(caller_id=caller_id, privacy=privacy)
+
+    assert (call["caller_number"], call["revealed_number"]) == (None, None)
+
+
 @pytest.mark.parametrize(
     "fields",
     [
