@@ -80,7 +80,8 @@ export function useDeleteMessages() {
   return useMutation({
     mutationFn: (messages: Message[]) => deleteMessages(messages.map(({ id }) => id)),
     onSuccess: async (_result, messages) => {
-      await Promise.all(
+      // The messages are gone from the server, so a file error must not report a failed deletion.
+      await Promise.allSettled(
         messages.map((message) => audioCache.removeFile(getAudioFileName(message))),
       );
       const deletedIds = new Set(messages.map(({ id }) => id));

@@ -5,6 +5,7 @@ import {
 import { useTranslation } from 'react-i18next';
 
 import { Icon, type IconName } from '../components/ui';
+import { useCallsPrefetch } from '../hooks/calls';
 import { useMe } from '../hooks/me';
 import { CallsScreen } from '../screens/calls/CallsScreen';
 import { GreetingsScreen } from '../screens/greetings/GreetingsScreen';
@@ -38,6 +39,7 @@ export function TabNavigator() {
   const { t } = useTranslation('ui', { keyPrefix: 'tabs' });
   const unreadCount = useMe().unread_message_count;
   const unreadBadge = unreadCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : unreadCount;
+  useCallsPrefetch();
 
   return (
     <Tab.Navigator

@@ -4,6 +4,7 @@ import type { Call } from '../../api/calls';
 import { buildPage } from '../support/builders';
 import { server } from '../support/fakeServer';
 import { buildCall } from '../support/messages';
+import { renderApp, setConnected } from '../support/renderApp';
 import { renderCallsTab } from './renderCallsTab';
 
 const MESSAGE = { id: 'message-id', duration_s: 24, transcript: 'A domani.', read: true };
@@ -77,4 +78,15 @@ test('an account without calls sees the empty state', async () => {
   await renderCallsTab([]);
 
   expect(await screen.findByText('Ancora nessuna chiamata')).toBeOnTheScreen();
+});
+
+test('the tab lists its calls when it is first opened offline', async () => {
+  server.respond('GET /calls', buildPage([buildCall()]));
+  const services = await renderApp();
+  await screen.findByText('Ancora nessun messaggio');
+  await setConnected(services, false);
+
+  fireEvent.press(screen.getByRole('tab', { name: 'Chiamate' }));
+
+  expect(await screen.findByText('Ha riattaccato')).toBeOnTheScreen();
 });

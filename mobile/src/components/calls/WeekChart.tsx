@@ -105,6 +105,7 @@ export function WeekChartSkeleton() {
 const useStyles = createThemedStyles(({ colors, spacing }) => ({
   card: { flexDirection: 'row', gap: spacing.sm, minHeight: 110 },
   summary: { flex: 1, justifyContent: 'center' },
+  skeletonLines: { gap: spacing.sm },
   columns: { width: '54%', flexDirection: 'row', justifyContent: 'space-between' },
   column: { alignItems: 'center', justifyContent: 'flex-end', gap: 2 },
   bar: {

@@ -9,7 +9,7 @@ import { createThemedStyles, PRESSED_OPACITY } from '../../theme';
 import { formatDuration, formatRelativeDate } from '../../utils/date';
 import { CallerAvatar } from '../caller/CallerAvatar';
 import { CallerBadges, getCallerBadges } from '../caller/CallerBadges';
-import { Badge, Card, Icon, SelectionMark, Text } from '../ui';
+import { Badge, Card, Icon, SelectionMark, Text, Touchable } from '../ui';
 import { getTranscriptText, TranscriptPreview } from './TranscriptPreview';
 
 interface MessageCardProps extends Pick<
@@ -29,49 +29,58 @@ export function MessageCard({ message, now, isSelected, ...pressableProps }: Mes
   const styles = useStyles();
   const caller = useCaller(message);
   const date = formatRelativeDate(message.started_at, now);
-  const labelParts = [
+  const label = [
     caller.displayName,
     ...(message.read ? [] : [t('row.unread')]),
     ...getCallerBadges(caller).map((badge) => badge.label),
     date,
     t('row.duration', { count: message.duration_s }),
     getTranscriptText(message),
-  ];
+  ].join(', ');
 
+  const card = (
+    <Card highlighted={isSelected} style={styles.card}>
+      {isSelected === undefined ? (
+        <CallerAvatar caller={caller} />
+      ) : (
+        <View style={styles.selectionMark}>
+          <SelectionMark kind="checkbox" checked={isSelected} />
+        </View>
+      )}
+      <View style={styles.content}>
+        <View style={styles.titleLine}>
+          {!message.read && <Icon name="circle" size={10} color="primary" />}
+          <Text weight={message.read ? 'medium' : 'bold'} numberOfLines={1} style={styles.name}>
+            {caller.displayName}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {date}
+          </Text>
+        </View>
+        <TranscriptPreview message={message} />
+        <View style={styles.badges}>
+          <Badge icon="play" label={formatDuration(message.duration_s)} />
+          <CallerBadges caller={caller} />
+        </View>
+      </View>
+    </Card>
+  );
+
+  if (isSelected !== undefined) {
+    return (
+      <Touchable role="checkbox" aria-label={label} aria-checked={isSelected} {...pressableProps}>
+        {card}
+      </Touchable>
+    );
+  }
   return (
     <Pressable
-      role={isSelected === undefined ? 'button' : 'checkbox'}
-      accessibilityLabel={labelParts.join(', ')}
-      accessibilityState={{ checked: isSelected }}
-      aria-checked={isSelected}
+      role="button"
+      accessibilityLabel={label}
       style={({ pressed }) => pressed && styles.pressed}
       {...pressableProps}
     >
-      <Card highlighted={isSelected} style={styles.card}>
-        {isSelected === undefined ? (
-          <CallerAvatar caller={caller} />
-        ) : (
-          <View style={styles.selectionMark}>
-            <SelectionMark kind="checkbox" checked={isSelected} />
-          </View>
-        )}
-        <View style={styles.content}>
-          <View style={styles.titleLine}>
-            {!message.read && <Icon name="circle" size={10} color="primary" />}
-            <Text weight={message.read ? 'medium' : 'bold'} numberOfLines={1} style={styles.name}>
-              {caller.displayName}
-            </Text>
-            <Text variant="caption" color="textSecondary">
-              {date}
-            </Text>
-          </View>
-          <TranscriptPreview message={message} />
-          <View style={styles.badges}>
-            <Badge icon="play" label={formatDuration(message.duration_s)} />
-            <CallerBadges caller={caller} />
-          </View>
-        </View>
-      </Card>
+      {card}
     </Pressable>
   );
 }

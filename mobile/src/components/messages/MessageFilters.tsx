@@ -38,6 +38,6 @@ export function MessageFilters({ filter, onChange, onStartSelection }: MessageFi
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.gutter },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.gutter + spacing.sm },
   chips: { flex: 1 },
 }));

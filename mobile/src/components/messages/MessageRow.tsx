@@ -31,17 +31,26 @@ function UnmemoizedMessageRow({
   const navigation = useNavigation();
   const { haptics } = useServices();
   const updateReadState = useUpdateReadState();
-  const isSelecting = isSelected !== undefined;
 
   const openMessage = () => navigation.navigate('MessageDetail', { messageId: message.id });
   const toggleReadState = () => updateReadState.mutate({ ids: [message.id], read: !message.read });
   const requestDeletion = () => onDelete([message]);
 
-  function toggleSelection() {
+  function startSelection() {
     haptics.trigger('selection');
     onToggleSelection(message);
   }
 
+  if (isSelected !== undefined) {
+    return (
+      <MessageCard
+        message={message}
+        now={now}
+        isSelected={isSelected}
+        onPress={() => onToggleSelection(message)}
+      />
+    );
+  }
   if (isReadOnly) {
     return <MessageCard message={message} now={now} onPress={openMessage} />;
   }
@@ -49,7 +58,6 @@ function UnmemoizedMessageRow({
 
   return (
     <SwipeableRow
-      enabled={!isSelecting}
       leftAction={{
         label: t(message.read ? 'actions.unread' : 'actions.read'),
         icon: message.read ? 'message-badge-outline' : 'message-check-outline',
@@ -66,9 +74,8 @@ function UnmemoizedMessageRow({
       <MessageCard
         message={message}
         now={now}
-        isSelected={isSelected}
-        onPress={isSelecting ? toggleSelection : openMessage}
-        onLongPress={toggleSelection}
+        onPress={openMessage}
+        onLongPress={startSelection}
         accessibilityActions={[
           {
             name: 'toggleReadState',

@@ -6,7 +6,7 @@ import type { Me } from '../../api/me';
 import { useMe } from '../../hooks/me';
 import { useDailyUsage } from '../../hooks/useDailyUsage';
 import { createThemedStyles } from '../../theme';
-import { Button, GradientCard, Icon, Text, useIsShortScreen } from '../ui';
+import { Button, COMPACT_MAX_FONT_SCALE, GradientCard, Icon, Text, useIsShortScreen } from '../ui';
 import { QuotaRing } from './QuotaRing';
 
 function getLineStatus(me: Me) {
@@ -34,11 +34,21 @@ export function SummaryCard() {
             size={10}
             color={lineStatus === 'active' ? 'gradientSuccess' : 'gradientWarning'}
           />
-          <Text variant="bodySmall" color="onGradient" style={styles.statusLabel}>
+          <Text
+            variant="bodySmall"
+            color="onGradient"
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            style={styles.statusLabel}
+          >
             {t(`summary.${lineStatus}`)}
           </Text>
         </View>
-        <Text variant={isCompact ? 'body' : 'subheading'} weight="bold" color="onGradient">
+        <Text
+          variant={isCompact ? 'body' : 'subheading'}
+          weight="bold"
+          color="onGradient"
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        >
           {isExpired
             ? t('summary.expiredTitle')
             : t('summary.answered', { count: usage.answered_call_count })}

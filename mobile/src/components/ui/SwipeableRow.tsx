@@ -18,7 +18,6 @@ interface SwipeAction {
 }
 
 interface SwipeableRowProps {
-  enabled: boolean;
   leftAction: SwipeAction;
   rightAction: SwipeAction;
   children: ReactNode;
@@ -46,7 +45,7 @@ function ActionPanel({ action, progress }: { action: SwipeAction; progress: Shar
  * Triggers the revealed action on release and closes, so a recycled list row is never left open.
  * `children` must offer the same actions to screen readers.
  */
-export function SwipeableRow({ enabled, leftAction, rightAction, children }: SwipeableRowProps) {
+export function SwipeableRow({ leftAction, rightAction, children }: SwipeableRowProps) {
   const styles = useStyles();
   const { haptics } = useServices();
   const swipeableRef = useRef<SwipeableMethods>(null);
@@ -61,7 +60,6 @@ export function SwipeableRow({ enabled, leftAction, rightAction, children }: Swi
   return (
     <Swipeable
       ref={swipeableRef}
-      enabled={enabled}
       overshootFriction={6}
       onSwipeableWillOpen={handleRelease}
       renderLeftActions={(progress) => <ActionPanel action={leftAction} progress={progress} />}
