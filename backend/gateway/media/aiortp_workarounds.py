@@ -17,8 +17,10 @@ from gateway.metrics import UNTRUSTED_DATAGRAMS
 from gateway.network import Address, TrunkNetworks
 
 MAX_DATAGRAM_BYTES = 2048
-# Ten seconds of audio: ample after a stall, yet a flood cannot block the event loop.
-MAX_DATAGRAMS_PER_POLL = 500
+# Holds 25 s of audio while the process is stalled, or 10 s where net.core.rmem_max is 208 KiB.
+RECEIVE_BUFFER_BYTES = 512 * 1024
+# Enough to empty that buffer, yet a flood cannot block the event loop.
+MAX_DATAGRAMS_PER_POLL = 1500
 SOURCE_TIMEOUT_S = 1
 JITTER_BUFFER_CAPACITY = 128
 REORDER_DEPTH = 4
@@ -76,6 +78,7 @@ class PolledTransport(RtpTransport):
         self.source: Address | None = None
         self._source_expires_at = 0.0
         self._socket = rtp_socket
+        self._socket.setsockopt(socket.SOL_SOCKET, socket.SO_RCVBUF, RECEIVE_BUFFER_BYTES)
         self._trunk = trunk
 
     def send(self, data: bytes, addr: Address | None = None) -> None:

@@ -2,6 +2,7 @@
 
 import itertools
 import re
+import signal
 import time
 
 import pytest
@@ -119,6 +120,18 @@ def test_lost_packets_change_only_their_own_frames(telephony_server, peer):
 
     recording = telephony_server.wait_for_recording()
     assert find_changed_frames(quantize_audio(speech), recording) == lost_indexes
+
+
+@pytest.mark.usefixtures("recording_call")
+def test_audio_survives_a_stall_of_the_process(gateway, telephony_server, peer):
+    speech = load_speech(duration_s=6)
+    rtp = RtpPacketizer()
+
+    gateway.process.send_signal(signal.SIGSTOP)
+    peer.send_datagrams(rtp.packetize_audio(speech) + rtp.packetize_digit("#"))
+    gateway.process.send_signal(signal.SIGCONT)
+
+    assert telephony_server.wait_for_recording().startswith(quantize_audio(speech))
 
 
 @pytest.mark.usefixtures("recording_call")
