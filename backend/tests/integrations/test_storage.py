@@ -1,10 +1,7 @@
 from datetime import UTC, datetime, timedelta
-from uuid import uuid4
 
 import pytest
-import requests
 from cryptography.fernet import Fernet
-from moto.server import ThreadedMotoServer
 from werkzeug.utils import secure_filename
 
 from app.integrations.storage import (
@@ -13,34 +10,31 @@ from app.integrations.storage import (
     StorageUnavailableError,
     generate_audio_key,
 )
+from tests.support.s3_server import S3Server
 
 OLD_KEY = Fernet.generate_key().decode()
 NEW_KEY = Fernet.generate_key().decode()
 CONTENT = b"RIFF audio content"
 
 
-def configure_s3(monkeypatch, endpoint):
-    monkeypatch.setenv("AWS_ENDPOINT_URL", endpoint)
-    monkeypatch.setenv("AWS_REGION", "us-east-1")
-    monkeypatch.setenv("AWS_ACCESS_KEY_ID", "test")
-    monkeypatch.setenv("AWS_SECRET_ACCESS_KEY", "test")
-
-
-@pytest.fixture(scope="module")
-def s3_endpoint():
-    server = ThreadedMotoServer("127.0.0.1", port=0, verbose=False)
-    server.start()
-    host, port = server.get_host_and_port()
-    yield f"http://{host}:{port}"
-    server.stop()
+@pytest.fixture
+def s3_server(monkeypatch):
+    with S3Server() as server:
+        for name, value in server.create_environment().items():
+            monkeypatch.setenv(name, value)
+        yield server
 
 
 @pytest.fixture
-def s3_url(s3_endpoint, monkeypatch):
-    configure_s3(monkeypatch, s3_endpoint)
-    bucket = uuid4().hex
-    requests.put(f"{s3_endpoint}/{bucket}", timeout=30).raise_for_status()
-    return f"s3://{bucket}/audio"
+def s3_url(s3_server):
+    return s3_server.storage_url
+
+
+@pytest.fixture
+def httpserver(httpserver, s3_server, monkeypatch):
+    """A scripted S3 endpoint that replaces `s3_server`."""
+    monkeypatch.setenv("AWS_ENDPOINT_URL", httpserver.url_for("").rstrip("/"))
+    return httpserver
 
 
 @pytest.fixture
@@ -86,8 +80,7 @@ def test_deletion_accepts_an_empty_list(storage):
     assert storage.load_audio("first") == CONTENT
 
 
-def test_bucket_deletion_sends_one_request_for_1000_keys(httpserver, monkeypatch):
-    configure_s3(monkeypatch, httpserver.url_for("").rstrip("/"))
+def test_bucket_deletion_sends_one_request_for_1000_keys(httpserver):
     audio_keys = [generate_audio_key() for _ in range(1000)]
     entries = "".join(f"<Deleted><Key>{audio_key}</Key></Deleted>" for audio_key in audio_keys)
     httpserver.expect_request("/bucket").respond_with_data(
@@ -143,8 +136,7 @@ def test_unwritable_directory_raises_unavailable(file_url, tmp_path):
         storage.save_audio("first", CONTENT)
 
 
-def test_failing_bucket_raises_unavailable_after_two_retries(httpserver, monkeypatch):
-    configure_s3(monkeypatch, httpserver.url_for("").rstrip("/"))
+def test_failing_bucket_raises_unavailable_after_two_retries(httpserver):
     httpserver.expect_request("/bucket/first").respond_with_data(status=503)
 
     with pytest.raises(StorageUnavailableError):

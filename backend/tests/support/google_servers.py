@@ -6,6 +6,7 @@ import time
 from dataclasses import dataclass
 from functools import cache
 from pathlib import Path
+from typing import Any
 
 import jwt
 from cryptography.hazmat.primitives.asymmetric import rsa
@@ -123,7 +124,7 @@ class GooglePlayServer(_GoogleServer):
 
 @dataclass(frozen=True)
 class FcmDelivery:
-    message: dict
+    message: dict[str, Any]
     # A `time.monotonic()` reading.
     received_at_s: float
 

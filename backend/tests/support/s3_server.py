@@ -8,7 +8,7 @@ from typing import Self
 from uuid import uuid4
 from wsgiref.types import StartResponse, WSGIEnvironment
 
-from moto.core import DEFAULT_ACCOUNT_ID
+from moto.core.models import DEFAULT_ACCOUNT_ID
 from moto.moto_server.werkzeug_app import create_backend_app
 from moto.s3.models import s3_backends
 from werkzeug import Response
@@ -29,6 +29,7 @@ class S3Server:
         self._stalled_method: str | None = None
         self._stall_ended = threading.Event()
         self._bucket = s3_backends[DEFAULT_ACCOUNT_ID]["aws"].create_bucket(uuid4().hex, REGION)
+        self.storage_url = f"s3://{self._bucket.name}/{KEY_PREFIX}"
         self._moto_app = create_backend_app("s3")
         self._server = make_server(LOOPBACK_HOST, 0, self._handle_request, threaded=True)
 
@@ -42,7 +43,7 @@ class S3Server:
     def create_environment(self) -> dict[str, str]:
         """Return the variables that select this server."""
         return {
-            "AUDIO_STORAGE_URL": f"s3://{self._bucket.name}/{KEY_PREFIX}",
+            "AUDIO_STORAGE_URL": self.storage_url,
             "AWS_ENDPOINT_URL": f"http://{LOOPBACK_HOST}:{self._server.port}",
             "AWS_REGION": REGION,
             "AWS_ACCESS_KEY_ID": "test",
