@@ -1,5 +1,7 @@
 # Rispondo on one Linux host. PostgreSQL is external. See docs/deployment.md.
 
+name: rispondo
+
 x-service: &service
   restart: unless-stopped
   # Unlike the default driver, this one rotates its files.
@@ -92,7 +94,7 @@ services:
       - spool:/var/lib/rispondo/spool
     depends_on: [telephony]
     # The longest greeting, the longest recording and one upload.
-    stop_grace_period: 4m30s
+    stop_grace_period: 5m
 
   redis:
     <<: *service
