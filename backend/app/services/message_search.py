@@ -10,7 +10,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, Text, any_, false, func, literal, select
 from sqlalchemy.dialects.postgresql import ARRAY
 
-from app.core.phone_numbers import remove_separators
+from app.core.phone_numbers import format_phone_number, normalize_phone_number, remove_separators
 from app.models import Call, Message, db
 from app.models.message import LITERAL_SEARCH_CONFIG, STEMMED_SEARCH_CONFIG
 from app.services.context import get_settings
@@ -89,6 +89,9 @@ def _restrict_to_visible(number_condition: ColumnElement[bool]) -> ColumnElement
 
 def _split_words(query: str) -> list[str]:
     """Keep letters and digits only, so that no tsquery operator survives."""
+    # Transcripts hold a spoken phone number in this format.
+    if number := normalize_phone_number(query):
+        query = format_phone_number(number)
     return re.findall(r"[^\W_]+", unicodedata.normalize("NFKC", query))
 
 

@@ -56,6 +56,19 @@ def test_search_finds_a_number_as_typed(subscriber, query):
     assert search_callers(subscriber, query=query) == {GARAGE_NUMBER}
 
 
+@pytest.mark.parametrize("query", ["3475550198", "+39 347 5550198"])
+def test_search_finds_a_number_spoken_in_a_message(
+    subscriber, telephony, integrations, run_jobs, query
+):
+    integrations.transcriber.text = (
+        "Chiama tre quattro sette cinque cinque cinque zero uno nove otto"
+    )
+    telephony.place_call(subscriber, caller_id="190")
+    run_jobs()
+
+    assert search_callers(subscriber, query=query) == {"190"}
+
+
 def test_numbers_of_matching_contacts_extend_the_results(subscriber):
     callers = search_callers(subscriber, query="domani", number=[GARAGE_NUMBER])
 
