@@ -48,7 +48,7 @@ test('an interruption is reported when progress events cease', async () => {
   const { sound, onInterruption } = await startRecording();
   sound.recordListener?.({ currentPosition: 100 });
 
-  jest.advanceTimersByTime(2000);
+  jest.runOnlyPendingTimers();
 
   expect(onInterruption).toHaveBeenCalledTimes(1);
 });
@@ -56,10 +56,19 @@ test('an interruption is reported when progress events cease', async () => {
 test('no interruption is reported while progress events continue', async () => {
   const { sound, onInterruption } = await startRecording();
 
-  for (let currentPosition = 0; currentPosition < 5000; currentPosition += 100) {
+  for (let currentPosition = 0; currentPosition < 20_000; currentPosition += 100) {
     sound.recordListener?.({ currentPosition });
     jest.advanceTimersByTime(100);
   }
+
+  expect(onInterruption).not.toHaveBeenCalled();
+});
+
+test('no interruption is reported while a scroll gesture suspends progress events', async () => {
+  const { sound, onInterruption } = await startRecording();
+  sound.recordListener?.({ currentPosition: 100 });
+
+  jest.advanceTimersByTime(4000);
 
   expect(onInterruption).not.toHaveBeenCalled();
 });
@@ -69,7 +78,7 @@ test('no interruption is reported after stop', async () => {
   sound.recordListener?.({ currentPosition: 100 });
 
   await recorder.stop();
-  jest.advanceTimersByTime(2000);
+  jest.runOnlyPendingTimers();
 
   expect(onInterruption).not.toHaveBeenCalled();
 });

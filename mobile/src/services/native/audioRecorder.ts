@@ -15,7 +15,8 @@ const SPEECH_SETTINGS: AudioSet = {
   AudioEncodingBitRate: 64_000,
 };
 const PROGRESS_INTERVAL_S = 0.1;
-const INTERRUPTION_TIMEOUT_MS = 1500;
+// Longer than a scroll gesture, during which iOS suspends nitro-sound's progress timer.
+const INTERRUPTION_TIMEOUT_MS = 5000;
 const SILENCE_LEVEL_DBFS = -60;
 
 function normalizeLevel(levelDbfs: number): number {
