@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import type { Caller } from '../../hooks/useCaller';
 import { createThemedStyles } from '../../theme';
 import { formatPhoneNumber } from '../../utils/phoneNumber';
-import { Text } from '../ui';
+import { Text, useIsShortScreen } from '../ui';
 import { CallerAvatar } from './CallerAvatar';
 import { CallerBadges } from './CallerBadges';
 
@@ -16,12 +16,13 @@ interface CallerHeadingProps {
 /** The centred avatar, name, number and badges at the top of a caller's screen. */
 export function CallerHeading({ caller, detail }: CallerHeadingProps) {
   const styles = useStyles();
+  const isShortScreen = useIsShortScreen();
   const number = caller.name && caller.number && formatPhoneNumber(caller.number);
   const subtitle = [number, detail].filter(Boolean).join(' · ');
 
   return (
     <View style={styles.heading}>
-      <CallerAvatar caller={caller} size={72} />
+      {!isShortScreen && <CallerAvatar caller={caller} size={72} />}
       <Text role="heading" variant="heading" align="center" style={styles.name}>
         {caller.displayName}
       </Text>
