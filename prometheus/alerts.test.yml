@@ -222,4 +222,4 @@ tests:
         exp_alerts:
           - exp_labels: { severity: warning }
             exp_annotations:
-              summary: The purge has not run for 12 hours. Check beat and the maintenance worker.
+              summary: The purge is 12 hours behind. Check beat, the maintenance worker and the storage.

@@ -100,4 +100,4 @@ groups:
         expr: rispondo_oldest_deletion_age_seconds > 12 * 3600
         labels: { severity: warning }
         annotations:
-          summary: The purge has not run for 12 hours. Check beat and the maintenance worker.
+          summary: The purge is 12 hours behind. Check beat, the maintenance worker and the storage.
