@@ -22,7 +22,7 @@ CalledNumberSource = Literal["request_uri", "to"]
 
 
 class GatewaySettings(BaseSettings):
-    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+    model_config = SettingsConfigDict(hide_input_in_errors=True)
 
     api_url: HttpUrl
     telephony_secret: SecretStr

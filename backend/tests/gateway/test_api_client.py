@@ -18,6 +18,7 @@ async def test_concurrent_calls_download_a_prompt_once(api_client, telephony_ser
 
 async def test_full_cache_evicts_the_least_recently_used_prompt(api_client, telephony_server):
     keys = [f"greeting-{index}" for index in range(MAX_CACHED_PROMPTS + 1)]
+    telephony_server.prompts = dict.fromkeys(keys, telephony_server.prompts["greeting"])
 
     for key in [*keys, keys[-1], keys[0]]:
         await api_client.get_prompt(key)
