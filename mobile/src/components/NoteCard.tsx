@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
-import { createThemedStyles } from '../theme';
-import { GradientCard, Icon, Text, type IconName } from './ui';
+import { createThemedStyles, useTheme } from '../theme';
+import { GradientCard, Icon, ListSkeleton, Skeleton, Text, type IconName } from './ui';
 
 interface NoteCardProps {
   icon: IconName;
@@ -30,9 +30,23 @@ export function NoteCard({ icon, title, description }: NoteCardProps) {
   );
 }
 
+/** Loading state in the shape of a `NoteCard` above its list. */
+export function NoteListSkeleton() {
+  const styles = useStyles();
+  const { radii } = useTheme();
+
+  return (
+    <View style={styles.skeleton}>
+      <Skeleton height={124} radius={radii.sheet} />
+      <ListSkeleton />
+    </View>
+  );
+}
+
 const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   card: { gap: spacing.sm },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   title: { flex: 1 },
   icon: { padding: 10, borderRadius: radii.pill, backgroundColor: colors.gradientTint },
+  skeleton: { gap: spacing.lg },
 }));

@@ -9,10 +9,11 @@ interface RowListProps<Item> extends Omit<ScreenListProps<Item>, 'renderItem'> {
   data: Item[];
   renderRow: (item: Item) => ReactElement;
   header?: ReactNode;
+  footer?: ReactNode;
 }
 
 /** A `ScreenList` whose rows form one card. */
-export function RowList<Item>({ renderRow, header, ...listProps }: RowListProps<Item>) {
+export function RowList<Item>({ renderRow, header, footer, ...listProps }: RowListProps<Item>) {
   const styles = useStyles();
   const lastIndex = listProps.data.length - 1;
 
@@ -24,6 +25,7 @@ export function RowList<Item>({ renderRow, header, ...listProps }: RowListProps<
         </RowGroupCell>
       )}
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
+      ListFooterComponent={footer ? <View style={styles.footer}>{footer}</View> : null}
       {...listProps}
     />
   );
@@ -31,4 +33,5 @@ export function RowList<Item>({ renderRow, header, ...listProps }: RowListProps<
 
 const useStyles = createThemedStyles(({ spacing }) => ({
   header: { gap: spacing.md, paddingBottom: spacing.md },
+  footer: { gap: spacing.md, paddingTop: spacing.md },
 }));

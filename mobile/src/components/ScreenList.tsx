@@ -32,7 +32,12 @@ function NextPageFooter({ pagination }: { pagination: Pagination }) {
 }
 
 /** The virtualized content of a `Screen`, with its padding, pull to refresh and pagination. */
-export function ScreenList<Item>({ pagination, onRefresh, ...listProps }: ScreenListProps<Item>) {
+export function ScreenList<Item>({
+  pagination,
+  onRefresh,
+  ListFooterComponent,
+  ...listProps
+}: ScreenListProps<Item>) {
   const screenPadding = useScreenPadding();
   const refreshControl = useRefreshControl(onRefresh);
 
@@ -46,7 +51,7 @@ export function ScreenList<Item>({ pagination, onRefresh, ...listProps }: Screen
   return (
     <FlashList
       ListFooterComponent={
-        pagination?.hasNextPage ? <NextPageFooter pagination={pagination} /> : null
+        pagination?.hasNextPage ? <NextPageFooter pagination={pagination} /> : ListFooterComponent
       }
       onEndReached={handleEndReached}
       onEndReachedThreshold={1}

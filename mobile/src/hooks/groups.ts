@@ -1,4 +1,4 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
 
 import {
   addMembers,
@@ -15,16 +15,21 @@ import {
 import { invalidateResources } from '../api/resources';
 import { usePaginatedList } from './usePaginatedList';
 
-/** Messages and calls show a member's label as the caller's name. */
-const RESOURCES_WITH_MEMBERS = ['groups', 'messages', 'calls'] as const;
+const GROUP_LIST_KEY = ['groups', 'list'];
 
 function sortByName(groups: Group[]): Group[] {
   return [...groups].sort((first, second) => first.name.localeCompare(second.name, 'it'));
 }
 
+/** Messages and calls show member labels too, but are refetched in the background. */
+function invalidateMembers(queryClient: QueryClient): Promise<void> {
+  invalidateResources(queryClient, ['messages', 'calls']);
+  return invalidateResources(queryClient, ['groups']);
+}
+
 export function useGroups() {
   return useQuery({
-    queryKey: ['groups', 'list'],
+    queryKey: GROUP_LIST_KEY,
     queryFn: () => fetchGroups(),
     select: sortByName,
   });
@@ -52,7 +57,13 @@ export function useSaveGroup(groupId?: string) {
   return useMutation({
     mutationFn: (name: string) => (groupId ? renameGroup(groupId, name) : createGroup(name)),
     meta: { showErrorToast: false },
-    onSuccess: () => invalidateResources(queryClient, ['groups']),
+    onSuccess: (savedGroup) => {
+      // The screen of a new group reads it from the list before the refetch ends.
+      queryClient.setQueryData<Group[]>(GROUP_LIST_KEY, (groups = []) =>
+        groups.filter(({ id }) => id !== savedGroup.id).concat(savedGroup),
+      );
+      invalidateResources(queryClient, ['groups']);
+    },
   });
 }
 
@@ -63,7 +74,8 @@ export function useDeleteGroup() {
     mutationFn: deleteGroup,
     // Not awaited, so that the group's screen closes before the group leaves the cache.
     onSuccess: () => {
-      invalidateResources(queryClient, ['greetings', ...RESOURCES_WITH_MEMBERS]);
+      invalidateResources(queryClient, ['greetings']);
+      invalidateMembers(queryClient);
     },
   });
 }
@@ -75,7 +87,7 @@ export function useAddMembers({ showErrorToast = true } = {}) {
     mutationFn: ({ groupId, members }: { groupId: string; members: NewGroupMember[] }) =>
       addMembers(groupId, members),
     meta: { showErrorToast },
-    onSuccess: () => invalidateResources(queryClient, RESOURCES_WITH_MEMBERS),
+    onSuccess: () => invalidateMembers(queryClient),
   });
 }
 
@@ -84,6 +96,6 @@ export function useRemoveMember() {
 
   return useMutation({
     mutationFn: removeMember,
-    onSuccess: () => invalidateResources(queryClient, RESOURCES_WITH_MEMBERS),
+    onSuccess: () => invalidateMembers(queryClient),
   });
 }

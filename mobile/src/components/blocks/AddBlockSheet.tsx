@@ -34,7 +34,12 @@ function BlockForm({ onBlocked }: { onBlocked: () => void }) {
     <>
       <PhoneNumberField {...numberField.props} />
       <ReasonField value={reason} onChange={setReason} />
-      <Button label={t('confirm')} loading={blockNumber.isPending} onPress={submitForm} />
+      <Button
+        label={t('confirm')}
+        variant="danger"
+        loading={blockNumber.isPending}
+        onPress={submitForm}
+      />
     </>
   );
 }

@@ -15,10 +15,11 @@ const REASON_ICONS: Record<BlockReason, { icon: IconName; tone: Tone }> = {
 
 interface BlockEntryRowProps {
   entry: BlockEntry;
+  onPress?: () => void;
   onUnblock?: () => void;
 }
 
-export function BlockEntryRow({ entry, onUnblock }: BlockEntryRowProps) {
+export function BlockEntryRow({ entry, onPress, onUnblock }: BlockEntryRowProps) {
   const { t } = useTranslation('blocks');
   const { name, displayName } = useNumberCaller(entry.number_e164);
   const reason = t(`reasons.${entry.reason}.label`);
@@ -29,6 +30,7 @@ export function BlockEntryRow({ entry, onUnblock }: BlockEntryRowProps) {
       title={displayName}
       subtitle={name ? `${formatPhoneNumber(entry.number_e164)}\n${detail}` : detail}
       leading={<IconTile {...REASON_ICONS[entry.reason]} />}
+      onPress={onPress}
       action={
         onUnblock && (
           <RemoveButton label={t('unblock.action', { name: displayName })} onPress={onUnblock} />

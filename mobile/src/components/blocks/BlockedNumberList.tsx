@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -5,16 +6,17 @@ import type { BlockEntry } from '../../api/blocks';
 import { useBlockList } from '../../hooks/blocks';
 import { useRights } from '../../hooks/me';
 import { ExpiredBanner } from '../ExpiredBanner';
-import { NoteCard } from '../NoteCard';
+import { NoteCard, NoteListSkeleton } from '../NoteCard';
 import { OfflineBanner } from '../OfflineBanner';
 import { QueryFallback } from '../QueryView';
 import { RowList } from '../RowList';
-import { EmptyState, ListSkeleton, SectionTitle } from '../ui';
+import { EmptyState, SectionTitle } from '../ui';
 import { BlockEntryRow } from './BlockEntryRow';
 import { UnblockNumberSheet } from './UnblockNumberSheet';
 
 export function BlockedNumberList({ onAdd }: { onAdd: () => void }) {
   const { t } = useTranslation('blocks');
+  const navigation = useNavigation();
   const { isActive } = useRights();
   const { items: entries, query } = useBlockList();
   const [entryToUnblock, setEntryToUnblock] = useState<BlockEntry | null>(null);
@@ -56,11 +58,15 @@ export function BlockedNumberList({ onAdd }: { onAdd: () => void }) {
         data={entries}
         keyExtractor={(entry) => entry.id}
         renderRow={(entry) => (
-          <BlockEntryRow entry={entry} onUnblock={() => setEntryToUnblock(entry)} />
+          <BlockEntryRow
+            entry={entry}
+            onPress={() => navigation.navigate('CallerHistory', { number: entry.number_e164 })}
+            onUnblock={() => setEntryToUnblock(entry)}
+          />
         )}
         header={header}
         ListEmptyComponent={
-          query.data ? emptyState : <QueryFallback query={query} skeleton={<ListSkeleton />} />
+          query.data ? emptyState : <QueryFallback query={query} skeleton={<NoteListSkeleton />} />
         }
         pagination={query}
         onRefresh={query.refetch}

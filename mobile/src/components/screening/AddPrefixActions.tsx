@@ -39,6 +39,7 @@ function PrefixForm({ onBlocked }: { onBlocked: () => void }) {
       />
       <Button
         label={t('addPrefix.confirm')}
+        variant="danger"
         loading={blockPrefix.isPending}
         onPress={submitPrefix}
       />

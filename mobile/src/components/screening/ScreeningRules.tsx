@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { BlockedPrefix } from '../../api/blockedPrefixes';
 import { useRights } from '../../hooks/me';
+import { RingNotice } from '../blocks/RingNotice';
 import { ExpiredBanner } from '../ExpiredBanner';
 import { OfflineBanner } from '../OfflineBanner';
 import { QueryFallback } from '../QueryView';
@@ -61,6 +62,7 @@ export function ScreeningRules({ prefixesQuery }: ScreeningRulesProps) {
             <QueryFallback query={prefixesQuery} skeleton={<ListSkeleton rowCount={3} />} />
           )
         }
+        footer={blockedPrefixes && isActive && <RingNotice />}
         onRefresh={prefixesQuery.refetch}
       />
       {entryToUnblock && (

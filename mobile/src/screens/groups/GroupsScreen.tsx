@@ -6,7 +6,7 @@ import { AddressBookAccess } from '../../components/contacts/AddressBookAccess';
 import { ExpiredBanner } from '../../components/ExpiredBanner';
 import { GroupNameSheet } from '../../components/groups/GroupNameSheet';
 import { GroupTile } from '../../components/groups/GroupTile';
-import { NoteCard } from '../../components/NoteCard';
+import { NoteCard, NoteListSkeleton } from '../../components/NoteCard';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryFallback } from '../../components/QueryView';
 import { RowList } from '../../components/RowList';
@@ -14,7 +14,6 @@ import {
   EmptyState,
   IconButton,
   ListItem,
-  ListSkeleton,
   Screen,
   ScreenHeader,
   SectionTitle,
@@ -22,11 +21,9 @@ import {
 import { useGroups } from '../../hooks/groups';
 import { useRights } from '../../hooks/me';
 import type { ScreenProps } from '../../navigation/types';
-import { createThemedStyles } from '../../theme';
 
 export function GroupsScreen({ navigation }: ScreenProps<'Groups'>) {
   const { t } = useTranslation('groups');
-  const styles = useStyles();
   const { isActive, isPremium } = useRights();
   const query = useGroups();
   const groups = query.data ?? [];
@@ -90,10 +87,9 @@ export function GroupsScreen({ navigation }: ScreenProps<'Groups'>) {
         renderRow={renderGroup}
         header={listHeader}
         ListEmptyComponent={
-          query.data ? emptyState : <QueryFallback query={query} skeleton={<ListSkeleton />} />
+          query.data ? emptyState : <QueryFallback query={query} skeleton={<NoteListSkeleton />} />
         }
-        ListFooterComponent={<AddressBookAccess />}
-        ListFooterComponentStyle={styles.listFooter}
+        footer={<AddressBookAccess />}
         onRefresh={query.refetch}
       />
       <GroupNameSheet
@@ -104,7 +100,3 @@ export function GroupsScreen({ navigation }: ScreenProps<'Groups'>) {
     </Screen>
   );
 }
-
-const useStyles = createThemedStyles(({ spacing }) => ({
-  listFooter: { gap: spacing.md, paddingTop: spacing.md },
-}));
