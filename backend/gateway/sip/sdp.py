@@ -10,6 +10,7 @@ from sippy.SdpMediaDescription import SdpMediaDescription
 
 from gateway.media.aiortp_workarounds import CODECS
 from gateway.media.stream import RemoteMedia
+from gateway.sip.sippy_workarounds import read_body_parts
 
 DTMF_ENCODING = "telephone-event/8000"
 DTMF_RTPMAP_PATTERN = re.compile(rf"a=rtpmap:([0-9]{{2,3}}) {DTMF_ENCODING}", re.IGNORECASE)
@@ -57,14 +58,10 @@ def parse_sdp(body: MsgBody | None) -> SdpBody:
     if body is None:
         raise UnsupportedMediaError("message has no body")
     try:
-        body.parse()
-        parts = body.content.parts if body.getType() == "multipart/mixed" else [body]
-        sdp_part = next(part for part in parts if part.getType() == "application/sdp")
-        sdp_part.parse()
+        return SdpBody(read_body_parts(body)["application/sdp"])
     # sippy's parsers raise whichever built-in exception the malformed text leads to.
     except Exception as error:
         raise UnsupportedMediaError("body contains no valid SDP") from error
-    return sdp_part.content
 
 
 def is_supported_section(section: SdpMediaDescription) -> bool:

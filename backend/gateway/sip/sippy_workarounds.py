@@ -4,6 +4,7 @@
 # ruff: noqa: N802
 
 import asyncio
+import email
 import sys
 from collections.abc import Callable
 from types import SimpleNamespace
@@ -17,6 +18,7 @@ import sippy.SipURL
 import structlog
 from sippy.CCEvents import CCEventGeneric
 from sippy.Core.EventDispatcher import ED2
+from sippy.MsgBody import MsgBody
 from sippy.Network_server import Network_server, Network_server_opts, Remote_address
 from sippy.SipAddress import SipAddress
 from sippy.SipConf import SipConf
@@ -46,6 +48,16 @@ def discard_output(*_args: object, **_kwargs: object) -> None:
 def log_sip_error(*_args: object, **_kwargs: object) -> None:
     """Log the current exception by its type alone, since its text may quote a SIP message."""
     logger.warning("sip_message_unusable", error_type=type(sys.exception()).__name__)
+
+
+def read_body_parts(body: MsgBody) -> dict[str, str]:
+    """Return the parts of a plain or multipart body by content type.
+
+    sippy's multipart parser raises on a space before `boundary`, a quoted boundary and a preamble.
+    """
+    message = email.message_from_string(f"Content-Type: {body.mtype}\r\n\r\n{body}")
+    parts = (part for part in message.walk() if not part.is_multipart())
+    return {part.get_content_type(): str(part.get_payload()) for part in parts}
 
 
 def configure_sippy() -> None:

@@ -35,14 +35,23 @@ async def test_display_name_in_any_encoding_is_echoed_byte_for_byte(trunk, name)
     assert f"From: {from_header}\r\n" in trunk.received_messages[-1]
 
 
-async def test_sdp_is_found_beside_a_binary_isup_part(trunk):
+@pytest.mark.parametrize(
+    ("content_type", "preamble"),
+    [
+        ("multipart/mixed;boundary=part", ""),
+        ("multipart/mixed; boundary=part", ""),
+        ('multipart/mixed;boundary="part"', ""),
+        ("multipart/mixed;boundary=part", "\r\n"),
+    ],
+    ids=["plain", "space", "quoted boundary", "preamble"],
+)
+async def test_sdp_is_found_beside_a_binary_isup_part(trunk, content_type, preamble):
     body = (
-        "--part\r\nContent-Type: application/isup\r\n\r\n\x01\x85\xff\x00\r\n"
+        f"{preamble}--part\r\nContent-Type: application/isup\r\n\r\n\x01\x85\xff\x00\r\n"
         f"--part\r\nContent-Type: application/sdp\r\n\r\n{create_sdp(port=4000)}\r\n--part--\r\n"
     )
-    headers = {"Content-Type": "multipart/mixed;boundary=part"}
 
-    trunk.send_message(build_request(headers=headers, body=body))
+    trunk.send_message(build_request(headers={"Content-Type": content_type}, body=body))
 
     assert len(trunk.dialogs) == 1
 
