@@ -5,12 +5,15 @@
 
 import asyncio
 import email
+import re
 import sys
 from collections.abc import Callable
 from types import SimpleNamespace
 from typing import Any
+from urllib.parse import unquote
 
 import sippy.Core.EventDispatcher
+import sippy.SipAddress
 import sippy.SipMsg
 import sippy.SipRequest
 import sippy.SipTransactionManager
@@ -37,6 +40,8 @@ TIMER_RESOLUTION_S = 0.1
 # Code page 437 maps each byte to one character and back. Latin-1 does too, but it turns the
 # byte 0x85 into a character at which sippy splits lines.
 WIRE_ENCODING = "cp437"
+# sippy drops a request whose From or To header has a tel URI without angle brackets.
+BARE_TEL_URI_PATTERN = re.compile(r"^(from|to|f|t): *(tel:[^;\s]+)", re.IGNORECASE | re.MULTILINE)
 
 logger = structlog.get_logger()
 
@@ -60,9 +65,27 @@ def read_body_parts(body: MsgBody) -> dict[str, str]:
     return {part.get_content_type(): str(part.get_payload()) for part in parts}
 
 
+class SipOrTelUri(SipURL):  # type: ignore[misc]
+    """Keeps a tel URI as it is, because a response must echo From and To (RFC 3261, 8.2.6.2).
+
+    sippy rewrites it as a SIP URI, and raises on a parameter without a value, such as `npdi`.
+    """
+
+    def convertTelURL(self, subscriber: str, _is_relaxed: bool) -> None:
+        self.username = unquote(subscriber.partition(";")[0])
+
+    def localStr(self, local_address: object = None) -> str:
+        return str(self.original_uri if self.scheme == "tel" else super().localStr(local_address))
+
+    def getCopy(self) -> SipURL:
+        return SipOrTelUri(self.original_uri) if self.scheme == "tel" else super().getCopy()
+
+
 def configure_sippy() -> None:
     SipConf.my_uaname = "Rispondo"
     SipConf.autoconvert_tel_url = True
+    for module in (sippy.SipAddress, sippy.SipRequest):
+        module.SipURL = SipOrTelUri
     # sippy has no setting for these outputs, which bypass logging and its redaction.
     for module in (sippy.SipMsg, sippy.SipRequest, sippy.SipTransactionManager, sippy.SipURL):
         module.print = discard_output
@@ -118,7 +141,8 @@ class TransactionManager(SipTransactionManager):  # type: ignore[misc]
     def receive_datagram(self, datagram: bytes, source: Address) -> None:
         server = self.l4r.getServer(source)
         remote_address = Remote_address(source, server.transport)
-        self.handleIncoming(datagram.decode(WIRE_ENCODING), remote_address, server, MonoTime())
+        message = BARE_TEL_URI_PATTERN.sub(r"\1: <\2>", datagram.decode(WIRE_ENCODING))
+        self.handleIncoming(message, remote_address, server, MonoTime())
 
 
 class ConnectedState(UaStateConnected):  # type: ignore[misc]

@@ -9,7 +9,7 @@ from sippy.Time.Timeout import Timeout
 from gateway.sip.sippy_workarounds import run_timers
 from tests.gateway.builders import build_request
 from tests.gateway.memory_trunk import MemoryTrunk
-from tests.support.gateway.scenario import CALLER_NUMBER, create_sdp
+from tests.support.gateway.scenario import CALLER_NUMBER, SERVICE_NUMBER, create_sdp
 
 pytestmark = pytest.mark.anyio
 
@@ -54,6 +54,29 @@ async def test_sdp_is_found_beside_a_binary_isup_part(trunk, content_type, pream
     trunk.send_message(build_request(headers={"Content-Type": content_type}, body=body))
 
     assert len(trunk.dialogs) == 1
+
+
+async def test_tel_request_uri_with_a_flag_parameter_gives_the_called_number(trunk):
+    request_uri = f"tel:{SERVICE_NUMBER};npdi"
+
+    trunk.send_message(build_request().replace(f"sip:{SERVICE_NUMBER}@gateway", request_uri, 1))
+
+    assert [dialog.identity.called_number for dialog in trunk.dialogs] == [SERVICE_NUMBER]
+
+
+@pytest.mark.parametrize(
+    ("header_name", "value", "expected_value"),
+    [
+        ("From", "<tel:190;phone-context=+39>;tag=1", "<tel:190;phone-context=+39>;tag=1"),
+        ("From", f"tel:{CALLER_NUMBER};tag=1", f"<tel:{CALLER_NUMBER}>;tag=1"),
+        ("To", f"<tel:{SERVICE_NUMBER};npdi>", f"<tel:{SERVICE_NUMBER};npdi>"),
+        ("To", f"tel:{SERVICE_NUMBER}", f"<tel:{SERVICE_NUMBER}>"),
+    ],
+)
+async def test_answer_echoes_a_tel_uri(trunk, header_name, value, expected_value):
+    connect_call(trunk, {header_name: value})
+
+    assert f"{header_name}: {expected_value}" in trunk.received_messages[-1]
 
 
 async def test_contact_has_no_display_name(trunk):
