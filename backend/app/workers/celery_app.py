@@ -23,6 +23,8 @@ from app.services.transcripts import TRANSCRIPTION_HANDLER
 
 MAINTENANCE_QUEUE = "maintenance"
 BROKER_TIMEOUT_S = 10
+# A worker that returns from an outage discards the older runs instead of executing each one.
+PERIODIC_TASK_EXPIRY_S = 600
 
 JOB_HANDLERS = {JobKind.TRANSCRIPTION: TRANSCRIPTION_HANDLER, JobKind.PUSH: PUSH_HANDLER}
 
@@ -76,7 +78,9 @@ def _register_periodic_task(
         with app.app_context():
             function()
 
-    celery.add_periodic_task(task_schedule, run_periodic_task.s(), name=function.__name__)
+    celery.add_periodic_task(
+        task_schedule, run_periodic_task.s(), name=function.__name__, expires=PERIODIC_TASK_EXPIRY_S
+    )
 
 
 @signals.setup_logging.connect
