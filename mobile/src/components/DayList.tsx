@@ -1,7 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useMemo, useRef, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useCurrentTime } from '../hooks/useCurrentTime';
@@ -10,14 +9,8 @@ import { createThemedStyles } from '../theme';
 import { formatDayTitle } from '../utils/date';
 import { buildDayEntries, type DatedItem, type DayEntry } from '../utils/daySections';
 import { QueryFallback } from './QueryView';
-import {
-  Button,
-  RowGroupCell,
-  SectionTitle,
-  Spinner,
-  useRefreshControl,
-  useScreenPadding,
-} from './ui';
+import { ScreenList } from './ScreenList';
+import { RowGroupCell, SectionTitle } from './ui';
 
 interface DayListProps<Item> {
   list: PaginatedList<Item>;
@@ -41,21 +34,11 @@ export function DayList<Item extends DatedItem>({
   emptyState,
   onRefresh,
 }: DayListProps<Item>) {
-  const { t } = useTranslation('ui');
   const styles = useStyles();
-  const screenPadding = useScreenPadding();
-  const refreshControl = useRefreshControl(onRefresh);
   const now = useCurrentTime();
   const entries = useMemo(() => buildDayEntries(items), [items]);
   const listRef = useRef<FlashListRef<DayEntry<Item>>>(null);
   useScrollToTop(listRef);
-
-  function handleEndReached() {
-    // Requesting a page would cancel a refetch in progress.
-    if (query.hasNextPage && !query.isFetching) {
-      query.fetchNextPage();
-    }
-  }
 
   function renderEntry(entry: DayEntry<Item>) {
     if (entry.type === 'title') {
@@ -76,7 +59,7 @@ export function DayList<Item extends DatedItem>({
   }
 
   return (
-    <FlashList
+    <ScreenList
       ref={listRef}
       testID="day-list"
       data={entries}
@@ -91,35 +74,16 @@ export function DayList<Item extends DatedItem>({
           <QueryFallback query={query} skeleton={<View style={styles.skeleton}>{skeleton}</View>} />
         )
       }
-      ListFooterComponent={
-        query.hasNextPage ? (
-          <View style={styles.footer}>
-            {query.isFetching ? (
-              <Spinner />
-            ) : (
-              <Button label={t('loadMore')} variant="plain" onPress={() => query.fetchNextPage()} />
-            )}
-          </View>
-        ) : null
-      }
-      onEndReached={handleEndReached}
-      onEndReachedThreshold={1}
-      // The default would scroll the header away to keep the old first row still when one is added.
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      refreshControl={refreshControl}
-      contentContainerStyle={[styles.content, screenPadding]}
+      pagination={query}
+      onRefresh={onRefresh}
     />
   );
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  content: { flexGrow: 1 },
   header: { gap: spacing.sm },
   dayTitle: { marginTop: spacing.md, marginBottom: spacing.sm },
   cardRow: { paddingBottom: 10 },
   lastRow: { paddingBottom: spacing.xs },
   skeleton: { marginTop: spacing.md },
-  footer: { minHeight: 64, justifyContent: 'center' },
 }));

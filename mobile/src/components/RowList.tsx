@@ -24,7 +24,13 @@ export function RowList<Item>({ renderRow, header, footer, ...listProps }: RowLi
           {renderRow(item)}
         </RowGroupCell>
       )}
-      ListHeaderComponent={<View style={styles.header}>{header}</View>}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {header}
+          {/* Adds a gap before the rows only when `header` renders something. */}
+          <View />
+        </View>
+      }
       ListFooterComponent={footer ? <View style={styles.footer}>{footer}</View> : null}
       {...listProps}
     />
@@ -32,6 +38,6 @@ export function RowList<Item>({ renderRow, header, footer, ...listProps }: RowLi
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  header: { gap: spacing.md, paddingBottom: spacing.md },
+  header: { gap: spacing.md },
   footer: { gap: spacing.md, paddingTop: spacing.md },
 }));

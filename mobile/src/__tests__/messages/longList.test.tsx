@@ -3,24 +3,11 @@ import { RefreshControl } from 'react-native';
 
 import { buildPage } from '../support/builders';
 import { server } from '../support/fakeServer';
+import { MAX_RENDERED_ROW_COUNT, scrollToRow } from '../support/lists';
 import { buildMessage, serveMessages } from '../support/messages';
 import { renderApp } from '../support/renderApp';
 
 const MESSAGE_COUNT = 10_000;
-const MAX_RENDERED_ROW_COUNT = 30;
-// The sizes that FlashList's Jest setup reports.
-const ROW_HEIGHT = 100;
-const VIEWPORT_SIZE = { width: 400, height: 900 };
-
-function scrollToRow(rowIndex: number) {
-  fireEvent.scroll(screen.getByTestId('day-list'), {
-    nativeEvent: {
-      contentOffset: { x: 0, y: rowIndex * ROW_HEIGHT },
-      contentSize: { width: VIEWPORT_SIZE.width, height: MESSAGE_COUNT * ROW_HEIGHT },
-      layoutMeasurement: VIEWPORT_SIZE,
-    },
-  });
-}
 
 test('the rendered rows stay bounded with 10,000 messages', async () => {
   serveMessages(
@@ -31,7 +18,7 @@ test('the rendered rows stay bounded with 10,000 messages', async () => {
   await renderApp();
   await screen.findByText('Messaggio 0');
 
-  scrollToRow(50);
+  scrollToRow('day-list', 50, MESSAGE_COUNT);
 
   expect(await screen.findByText('Messaggio 50')).toBeOnTheScreen();
   expect(screen.getAllByText(/^Messaggio \d+$/).length).toBeLessThan(MAX_RENDERED_ROW_COUNT);
