@@ -74,7 +74,7 @@ export async function navigateTo({ name, params }: Route): Promise<void> {
 }
 
 export function getCurrentRoute() {
-  return navigationRef.getCurrentRoute();
+  return navigationRef.current?.getCurrentRoute();
 }
 
 export async function returnToForeground(): Promise<void> {
