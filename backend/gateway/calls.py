@@ -63,7 +63,8 @@ class CallHandler:
     async def _run_call(self, dialog: Dialog) -> None:
         entry = None
         try:
-            # The port comes first, so that the API stores no call that lacks one.
+            # Disk space and the port come first, so that the API stores no call that lacks them.
+            self._spool.check_free_space(self.active_call_count)
             with self._media_engine.open_stream() as stream, suppress(DialogEndedError):
                 decision = await self._api.request_decision(dialog.identity)
                 if decision.call_id:

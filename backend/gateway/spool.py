@@ -6,9 +6,11 @@ The kernel releases the lock when that process dies, so an unlocked file is alwa
 delivery, and several gateways on one host can share the directory.
 """
 
+import errno
 import fcntl
 import os
 import secrets
+import shutil
 from dataclasses import dataclass
 from pathlib import Path
 from typing import BinaryIO
@@ -16,6 +18,8 @@ from uuid import UUID
 
 ENTRY_SUFFIX = ".pcm"
 OWNER_ONLY_MODE = 0o700
+# A recording of 120 s takes 1.92 MB.
+MAX_ENTRY_MB = 2
 
 
 @dataclass(frozen=True)
@@ -36,6 +40,12 @@ class Spool:
         self._refused_directory = directory / "refused"
         for subdirectory in (self._pending_directory, self._refused_directory):
             subdirectory.mkdir(mode=OWNER_ONLY_MODE, parents=True, exist_ok=True)
+
+    def check_free_space(self, call_count: int) -> None:
+        """Raise OSError unless the disk can hold the longest recording of `call_count` calls."""
+        free_mb = shutil.disk_usage(self._pending_directory).free // 1_000_000
+        if free_mb < call_count * MAX_ENTRY_MB:
+            raise OSError(errno.ENOSPC, f"spool has free_mb={free_mb} for call_count={call_count}")
 
     def create_entry(self, call_id: UUID) -> SpoolEntry:
         # A trunk that repeats a failed call gets the same call_id, hence the random part.
