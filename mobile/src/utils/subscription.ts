@@ -1,5 +1,4 @@
 import dayjs from 'dayjs';
-import { Platform } from 'react-native';
 
 import type { Subscription } from '../api/subscription';
 import { i18n } from '../i18n';
@@ -31,8 +30,10 @@ export function getPurchasePurpose({ plan, status }: Subscription) {
 }
 
 /** A purchase on this device would then add a second subscription instead of replacing it. */
-export function isBilledByOtherStore({ status, store, auto_renews }: Subscription): boolean {
-  const deviceStore: Store = Platform.OS === 'android' ? 'google' : 'apple';
+export function isBilledByOtherStore(
+  { status, store, auto_renews }: Subscription,
+  deviceStore: Store,
+): boolean {
   return status !== 'expired' && auto_renews && store !== deviceStore;
 }
 

@@ -22,7 +22,7 @@ test('the line row shows the time of the last forwarded call', async () => {
 
   await renderSettingsTab({ me });
 
-  expect(screen.getByText('Ultima chiamata inoltrata 5 min fa')).toBeOnTheScreen();
+  expect(screen.getByText('Ultima chiamata inoltrata: 5 min fa')).toBeOnTheScreen();
 });
 
 test.each([

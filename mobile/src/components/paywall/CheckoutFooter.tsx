@@ -5,6 +5,7 @@ import { useOpenLegalPage } from '../../hooks/links';
 import { useMe } from '../../hooks/me';
 import { useIsNumberUnavailable } from '../../hooks/subscription';
 import type { Checkout } from '../../hooks/useCheckout';
+import { useServices } from '../../services/context';
 import type { StorePlan } from '../../services/types';
 import { createThemedStyles } from '../../theme';
 import { getBillingPeriod } from '../../utils/planPrices';
@@ -19,9 +20,10 @@ interface CheckoutFooterProps {
 
 /** Returns the reason why no plan can be bought now, if there is one. */
 function usePurchaseRestriction(): CheckoutNotice | undefined {
+  const { billing } = useServices();
   const { subscription } = useMe();
   const isNumberUnavailable = useIsNumberUnavailable();
-  if (isBilledByOtherStore(subscription)) {
+  if (isBilledByOtherStore(subscription, billing.store)) {
     return 'otherStore';
   }
   return isNumberUnavailable ? 'numberUnavailable' : undefined;

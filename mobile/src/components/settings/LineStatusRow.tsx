@@ -23,6 +23,8 @@ export function LineStatusRow({ onPress }: { onPress?: () => void }) {
   const status = isActive ? forwardingStatus : 'suspended';
   const { icon, tone } = STATUS_APPEARANCES[status];
   const badge = <Badge tone={tone} label={t(`line.statuses.${status}`)} />;
+  // At the end of the row, a long badge would make the number wrap.
+  const isBadgeInline = isCompact || status === 'unverified';
   const titleParts = [
     phone_e164 !== null && formatPhoneNumber(phone_e164),
     network !== null && network !== 'other' && t(`setup:networks.${network}`),
@@ -39,8 +41,8 @@ export function LineStatusRow({ onPress }: { onPress?: () => void }) {
             })
       }
       leading={<IconTile icon={icon} tone={tone} size={36} />}
-      badge={isCompact && badge}
-      trailing={!isCompact && badge}
+      badge={isBadgeInline && badge}
+      trailing={!isBadgeInline && badge}
       onPress={onPress}
     />
   );

@@ -40,7 +40,9 @@ export function ForwardingCodes({
 
   // On a short screen, the cards after the first are below the visible area.
   useEffect(() => {
-    if (isShortScreen && expandedCondition !== FORWARDING_CONDITIONS[0]) {
+    if (expandedCondition === undefined) {
+      scrollViewRef.current?.scrollTo({ y: 0 });
+    } else if (isShortScreen && expandedCondition !== FORWARDING_CONDITIONS[0]) {
       scrollViewRef.current?.scrollToEnd();
     }
   }, [expandedCondition, isShortScreen]);

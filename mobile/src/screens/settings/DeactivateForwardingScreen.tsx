@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { InfoRow } from '../../components/InfoRow';
+import { NoteCard } from '../../components/NoteCard';
 import { OfflineBanner } from '../../components/OfflineBanner';
-import { AdviceCard } from '../../components/settings/AdviceCard';
 import { DeactivationCodeCard } from '../../components/settings/DeactivationCodeCard';
 import { DialCodeActions } from '../../components/setup/DialCodeActions';
 import { RowGroup, Screen, ScreenHeader, showToast } from '../../components/ui';
@@ -38,7 +38,7 @@ export function DeactivateForwardingScreen({ navigation }: ScreenProps<'Deactiva
       }
     >
       <OfflineBanner />
-      <AdviceCard icon="phone-off-outline" {...t('advice', { returnObjects: true })} />
+      <NoteCard icon="phone-off-outline" {...t('advice', { returnObjects: true })} />
       <DeactivationCodeCard />
       <RowGroup>
         <InfoRow icon="restore" tone="success" {...t('reactivation', { returnObjects: true })} />

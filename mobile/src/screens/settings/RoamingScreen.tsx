@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { InfoRow } from '../../components/InfoRow';
-import { AdviceCard } from '../../components/settings/AdviceCard';
+import { NoteCard } from '../../components/NoteCard';
 import { Button, RowGroup, Screen, ScreenHeader } from '../../components/ui';
 import type { ScreenProps } from '../../navigation/types';
 
@@ -20,7 +20,7 @@ export function RoamingScreen({ navigation }: ScreenProps<'Roaming'>) {
         />
       }
     >
-      <AdviceCard icon="airplane" {...t('roaming.advice', { returnObjects: true })} />
+      <NoteCard icon="airplane" {...t('roaming.advice', { returnObjects: true })} />
       <RowGroup>
         <InfoRow
           icon="wallet-outline"

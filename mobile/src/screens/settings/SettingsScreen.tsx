@@ -3,6 +3,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { invalidateResources } from '../../api/resources';
+import { ExpiredBanner } from '../../components/ExpiredBanner';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { AboutSection } from '../../components/settings/AboutSection';
 import { AccountSection } from '../../components/settings/AccountSection';
@@ -26,6 +27,7 @@ export function SettingsScreen() {
     >
       <OfflineBanner />
       <GraceBanner />
+      <ExpiredBanner message={t('line.expired')} />
       <RowGroup>
         <PlanRow onPress={() => navigation.navigate('Subscription')} />
       </RowGroup>

@@ -1,7 +1,10 @@
+import { useEffect, useState } from 'react';
+
 import { PlanConfirmation } from '../../components/paywall/PlanConfirmation';
 import { PlanSelection } from '../../components/paywall/PlanSelection';
 import { ServiceNumberPending } from '../../components/setup/ServiceNumberPending';
 import { WizardHeader } from '../../components/setup/WizardHeader';
+import { useForwardingCodes } from '../../hooks/line';
 import { useMe } from '../../hooks/me';
 import type { WizardScreenProps } from '../../navigation/WizardNavigator';
 import { getActivePlan } from '../../utils/subscription';
@@ -9,7 +12,16 @@ import { getActivePlan } from '../../utils/subscription';
 export function SetupPlanScreen({ navigation, route }: WizardScreenProps) {
   const { service_number, subscription } = useMe();
   const activePlan = getActivePlan(subscription);
+  const [wasOpenedWithoutNumber] = useState(service_number === null);
+  const hasDialledCode = useForwardingCodes().some(({ isDialled }) => isDialled);
   const header = <WizardHeader step={route.name} />;
+
+  // A restart can open this step from a cached account that predates the purchase.
+  useEffect(() => {
+    if (wasOpenedWithoutNumber && hasDialledCode && navigation.isFocused()) {
+      navigation.navigate('SetupCodes');
+    }
+  }, [hasDialledCode, navigation, wasOpenedWithoutNumber]);
 
   if (activePlan === null) {
     return <PlanSelection header={header} />;
