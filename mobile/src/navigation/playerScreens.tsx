@@ -15,6 +15,8 @@ export const playerScreens = (
       name="MessageDetail"
       component={MessageDetailScreen}
       getId={({ params }) => params.messageId}
+      // iOS 26 goes back on a right swipe anywhere, which would include a drag on the waveform.
+      options={{ fullScreenGestureEnabled: false }}
     />
     <Stack.Screen name="GreetingEditor" component={GreetingEditorScreen} />
   </>

@@ -73,7 +73,7 @@ describe('with nothing cached, as after a tap on a push', () => {
 
     await pressButton('Riprova');
 
-    expect(await screen.findByRole('slider')).toBeVisible();
+    expect(await screen.findByRole('adjustable')).toBeVisible();
   });
 
   test('a missing message leads back to the list', async () => {

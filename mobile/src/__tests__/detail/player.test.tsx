@@ -37,7 +37,7 @@ test('downloads the audio once for a message that is opened twice', async () => 
 test('shows the elapsed and the remaining time', async () => {
   await renderPlayingMessage(9400);
 
-  expect(screen.getByRole('slider')).toHaveTextContent('0:09−0:15');
+  expect(screen.getByRole('adjustable')).toHaveTextContent('0:09−0:15');
 });
 
 test('pauses the player', async () => {
@@ -76,13 +76,13 @@ test('shows the dragged position instead of the playback progress', async () => 
   fireSliderEvent('valueChange', 20_000);
   act(() => audioPlayer.emitProgress(3000));
 
-  expect(screen.getByRole('slider')).toHaveAccessibilityValue({ now: 20 });
+  expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ now: 20 });
 });
 
 test('a screen reader adjusts the position by five seconds', async () => {
   const { audioPlayer } = await renderPlayingMessage(1000);
 
-  fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+  fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
     nativeEvent: { actionName: 'increment' },
   });
 

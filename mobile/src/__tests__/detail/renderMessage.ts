@@ -26,7 +26,7 @@ export async function renderMessage(
 ): Promise<FakeServices> {
   const services = await renderApp(options);
   await openMessage();
-  await screen.findByRole('slider');
+  await screen.findByRole('adjustable');
   return services;
 }
 

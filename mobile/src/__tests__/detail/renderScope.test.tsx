@@ -17,7 +17,7 @@ async function getRerenderedContents(positionMs: number) {
   serveMessage({ read: true, duration_s: 120, transcript: WORDS.join(' ') });
   const { audioPlayer } = await renderPlayingMessage(10_200);
   await screen.findByText('parola10');
-  const seekBarElements = screen.getByRole('slider').findAll(() => true);
+  const seekBarElements = screen.getByRole('adjustable').findAll(() => true);
 
   return findRerenderedElements(() => audioPlayer.emitProgress(positionMs))
     .filter((element) => !seekBarElements.includes(element))

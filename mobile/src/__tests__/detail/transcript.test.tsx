@@ -44,7 +44,7 @@ test('tapping a word before playback moves the position without making a sound',
 
   await userEvent.press(await screen.findByText('pronta.'));
 
-  expect(screen.getByRole('slider')).toHaveAccessibilityValue({ now: 3 });
+  expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ now: 3 });
   expect(audioPlayer.playback).toBeNull();
 });
 

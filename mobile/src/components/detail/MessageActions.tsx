@@ -11,6 +11,7 @@ import { parsePhoneNumber } from '../../utils/phoneNumber';
 import { BlockNumberSheet } from '../blocks/BlockNumberSheet';
 import { AddToGroupSheet } from '../groups/AddToGroupSheet';
 import { DeleteMessagesSheet } from '../messages/DeleteMessagesSheet';
+import { Button } from '../ui';
 import { ActionTile } from './ActionTile';
 
 function NumberActions({ number }: { number: string }) {
@@ -47,25 +48,32 @@ export function MessageActions({ message }: { message: Message }) {
   const [isDeleteSheetOpen, setIsDeleteSheetOpen] = useState(false);
   // Blocks and groups take E.164 numbers only, which excludes a caller id such as `190`.
   const number = parsePhoneNumber(getCallerNumber(message) ?? '');
+  const deleteAction = {
+    icon: 'trash-can-outline',
+    label: t('delete'),
+    onPress: () => setIsDeleteSheetOpen(true),
+  } as const;
 
   return (
-    <View style={styles.actions}>
-      {number !== null && <NumberActions number={number} />}
-      <ActionTile
-        icon="trash-can-outline"
-        tone="danger"
-        label={t('delete')}
-        onPress={() => setIsDeleteSheetOpen(true)}
-      />
+    <>
+      {number === null ? (
+        <Button {...deleteAction} variant="dangerTinted" style={styles.deleteButton} />
+      ) : (
+        <View style={styles.tiles}>
+          <NumberActions number={number} />
+          <ActionTile {...deleteAction} tone="danger" />
+        </View>
+      )}
       <DeleteMessagesSheet
         messages={isDeleteSheetOpen ? [message] : []}
         onClose={() => setIsDeleteSheetOpen(false)}
         onDeleted={navigation.goBack}
       />
-    </View>
+    </>
   );
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  actions: { flexDirection: 'row', justifyContent: 'space-evenly', paddingBottom: spacing.sm },
+  deleteButton: { marginBottom: spacing.xs },
+  tiles: { flexDirection: 'row', justifyContent: 'space-evenly', paddingBottom: spacing.sm },
 }));

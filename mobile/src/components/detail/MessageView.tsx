@@ -22,8 +22,6 @@ import { ShareMessageButton } from './ShareMessageButton';
 import { TranscriptCard } from './TranscriptCard';
 import { useTranscriptScroll, type ScrollEvent } from './useTranscriptScroll';
 
-/** Beyond this scroll offset the caller's name is out of view, so the header makes room for it. */
-const HEADER_TITLE_OFFSET = 110;
 const PLAYER_CHILD_INDEX = 1;
 
 interface MessageViewProps {
@@ -42,12 +40,14 @@ export function MessageView({ message, updatedAt }: MessageViewProps) {
   const caller = useCaller(message);
   const playback = usePlayback(createMessageSource(message));
   const scroll = useTranscriptScroll();
+  const [headingHeight, setHeadingHeight] = useState(Infinity);
+  // Once the heading has scrolled away, the caller's name replaces the history button.
   const [hasHeaderTitle, setHasHeaderTitle] = useState(false);
   const { number, displayName } = caller;
 
   function handleScroll(event: ScrollEvent) {
     scroll.handleScroll(event);
-    setHasHeaderTitle(event.nativeEvent.contentOffset.y > HEADER_TITLE_OFFSET);
+    setHasHeaderTitle(event.nativeEvent.contentOffset.y >= headingHeight);
   }
 
   const header = (
@@ -90,7 +90,9 @@ export function MessageView({ message, updatedAt }: MessageViewProps) {
           onScrollEndDrag={scroll.handleDragEnd}
         >
           <View style={styles.section}>
-            <CallerHeading caller={caller} detail={formatDateTime(message.started_at)} />
+            <View onLayout={({ nativeEvent }) => setHeadingHeight(nativeEvent.layout.height)}>
+              <CallerHeading caller={caller} detail={formatDateTime(message.started_at)} />
+            </View>
             <OfflineBanner updatedAt={updatedAt} />
             <ExpiredBanner message={t('expired')} />
           </View>

@@ -1,10 +1,12 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { hasErrorCode } from '../../api/ApiError';
 import type { GreetingDraft, GreetingTarget } from '../../api/greetings';
 import { useSaveGreeting } from '../../hooks/greetings';
 import { useServices } from '../../services/context';
+import { createThemedStyles } from '../../theme';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { Button, FieldError, showToast } from '../ui';
 
@@ -18,6 +20,7 @@ interface SaveGreetingButtonProps {
 /** The server's refusal stays on screen until the draft changes. An offline save gets a toast. */
 export function SaveGreetingButton({ target, draft, onSaved }: SaveGreetingButtonProps) {
   const { t } = useTranslation('greetings', { keyPrefix: 'editor' });
+  const styles = useStyles();
   const { haptics } = useServices();
   const { mutate, reset, error, isPending } = useSaveGreeting(target);
   const draftContent = draft?.source === 'synthetic' ? draft.text.tts_text : draft?.recording;
@@ -45,7 +48,11 @@ export function SaveGreetingButton({ target, draft, onSaved }: SaveGreetingButto
 
   return (
     <>
-      {error && <FieldError message={getErrorMessage(error)} align="center" />}
+      {error && (
+        <View style={styles.error}>
+          <FieldError message={getErrorMessage(error)} align="center" />
+        </View>
+      )}
       <Button
         label={t('save')}
         disabled={draft === null}
@@ -55,3 +62,12 @@ export function SaveGreetingButton({ target, draft, onSaved }: SaveGreetingButto
     </>
   );
 }
+
+const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
+  error: {
+    marginBottom: spacing.xs,
+    padding: spacing.md,
+    borderRadius: radii.control,
+    backgroundColor: colors.dangerTint,
+  },
+}));

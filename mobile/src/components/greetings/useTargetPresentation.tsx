@@ -20,7 +20,7 @@ interface TargetPresentation {
   title: string;
   editorTitle: string;
   tile: ReactElement;
-  /** A group's size, as text. */
+  /** A group's size, or which of a contact's numbers the greeting is for. */
   detail?: string;
 }
 
@@ -39,11 +39,13 @@ export function useTargetPresentation(target: GreetingTarget): TargetPresentatio
   }
   if (target.targetNumber) {
     const contactName = findContactName(target.targetNumber);
-    const name = contactName ?? formatPhoneNumber(target.targetNumber);
+    const number = formatPhoneNumber(target.targetNumber);
+    const name = contactName ?? number;
     return {
       title: name,
       editorTitle: t('editor.title', { name }),
       tile: <Avatar name={contactName} />,
+      detail: contactName && number,
     };
   }
   return {

@@ -10,7 +10,6 @@ import { formatDuration } from '../../utils/date';
 import { Text, Waveform } from '../ui';
 
 export const SKIP_INTERVAL_MS = 5000;
-const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface SeekBarProps {
   playback: Playback;
@@ -41,13 +40,17 @@ export function SeekBar({ playback, levels, durationSeconds }: SeekBarProps) {
     // A screen reader adjusts this view, because the native slider would report no sliding end.
     <View
       accessible
-      role="slider"
+      // iOS derives no adjustable trait from `role="slider"`.
+      accessibilityRole="adjustable"
       aria-label={t('position')}
       aria-valuemin={0}
       aria-valuemax={durationSeconds}
       aria-valuenow={elapsedSeconds}
       aria-valuetext={t('positionValue', { count: elapsedSeconds, durationSeconds })}
-      accessibilityActions={ADJUST_ACTIONS}
+      accessibilityActions={[
+        { name: 'increment', label: t('forward') },
+        { name: 'decrement', label: t('rewind') },
+      ]}
       onAccessibilityAction={handleAccessibilityAction}
     >
       <View aria-hidden>
