@@ -22,3 +22,28 @@ test('the notification of a simulated call opens its message', async ({ app, pag
 
   await expect(page.frameLocator('iframe').getByRole('button', { name: 'Ascolta' })).toBeVisible();
 });
+
+test('a denied permission takes effect without a restart', async ({ app, page }) => {
+  await app.launchWithAccount();
+  const phone = page.frameLocator('iframe');
+  await expect(phone.getByRole('tablist')).toBeVisible();
+
+  await page.getByRole('combobox', { name: 'Notifications' }).selectOption('denied');
+
+  await expect(phone.getByText('Le notifiche sono disattivate')).toBeVisible();
+});
+
+for (const [switchName, expectedText] of [
+  ['Offline', 'Sei offline.'],
+  ['Tablet', 'Funziono solo sul telefono'],
+] as const) {
+  test(`the ${switchName} switch changes the app`, async ({ app, page }) => {
+    await app.launchWithAccount({ withSampleData: false });
+    const phone = page.frameLocator('iframe');
+    await expect(phone.getByText('Ancora nessun messaggio')).toBeVisible();
+
+    await page.getByRole('checkbox', { name: switchName }).click();
+
+    await expect(phone.getByText(expectedText)).toBeVisible();
+  });
+}
