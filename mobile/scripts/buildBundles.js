@@ -4,14 +4,10 @@ const fs = require('node:fs');
 const path = require('node:path');
 
 const { dependencies } = require('../package.json');
-const { MOBILE_DIRECTORY, OUTPUT_DIRECTORY, getPackagePath } = require('./paths');
-const {
-  assertNoDevModules,
-  assertPackagesAutolinked,
-  assertSignaturesImplemented,
-  listKotlinSignatures,
-  listObjectiveCSignatures,
-} = require('./releaseChecks');
+const { checkCodegen } = require('./checkCodegen');
+const { OUTPUT_DIRECTORY, getPackagePath } = require('./paths');
+const { assertNoDevModules, assertPackagesAutolinked } = require('./releaseChecks');
+const { runReactNativeScript } = require('./runReactNativeScript');
 
 const HERMESC_BY_HOST = {
   darwin: 'hermesc/osx-bin/hermesc',
@@ -19,18 +15,8 @@ const HERMESC_BY_HOST = {
   win32: 'hermesc/win64-bin/hermesc.exe',
 };
 
-function readText(filePath) {
-  return fs.readFileSync(path.resolve(MOBILE_DIRECTORY, filePath), 'utf8');
-}
-
 function formatFileSize(filePath) {
   return `${(fs.statSync(filePath).size / 1e6).toFixed(2)} MB`;
-}
-
-function runReactNativeScript(script, scriptArguments) {
-  const scriptPath = getPackagePath('react-native', script);
-  const options = { cwd: MOBILE_DIRECTORY, encoding: 'utf8' };
-  return execFileSync(process.execPath, [scriptPath, ...scriptArguments], options);
 }
 
 function isNativeLibrary(packageName) {
@@ -43,30 +29,6 @@ function checkAutolinking() {
   const configuration = JSON.parse(runReactNativeScript('cli.js', ['config']));
   assertPackagesAutolinked(nativePackageNames, configuration.dependencies);
   console.log(`autolinking: ${nativePackageNames.length} native packages on both platforms`);
-}
-
-function checkCodegen() {
-  const codegenDirectory = path.join(OUTPUT_DIRECTORY, 'codegen');
-  runReactNativeScript('scripts/generate-codegen-artifacts.js', [
-    `--path=${MOBILE_DIRECTORY}`,
-    '--targetPlatform=all',
-    `--outputPath=${codegenDirectory}`,
-  ]);
-  const generatedPaths = fs.readdirSync(codegenDirectory, { recursive: true });
-  const readGeneratedFile = (fileName) => {
-    const filePath = generatedPaths.find((candidate) => candidate.endsWith(fileName));
-    return readText(path.join(codegenDirectory, filePath));
-  };
-
-  assertSignaturesImplemented(
-    listKotlinSignatures(readGeneratedFile('NativeStoreBillingSpec.java')),
-    readText('android/app/src/main/java/it/rispondo/app/billing/StoreBillingModule.kt'),
-  );
-  assertSignaturesImplemented(
-    listObjectiveCSignatures(readGeneratedFile(path.join('RispondoSpecs', 'RispondoSpecs.h'))),
-    readText('ios/Rispondo/Billing/StoreBillingModule.mm'),
-  );
-  console.log('codegen: StoreBilling implements its spec on both platforms');
 }
 
 function buildBundle(platform) {
@@ -85,7 +47,7 @@ function buildBundle(platform) {
     `--sourcemap-output=${sourceMapPath}`,
     `--assets-dest=${path.join(OUTPUT_DIRECTORY, `${platform}-assets`)}`,
   ]);
-  const sourceMap = JSON.parse(readText(sourceMapPath));
+  const sourceMap = JSON.parse(fs.readFileSync(sourceMapPath, 'utf8'));
   assertNoDevModules(sourceMap);
 
   const hermescPath = getPackagePath('hermes-compiler', HERMESC_BY_HOST[process.platform]);

@@ -24,8 +24,8 @@ function assertPackagesAutolinked(packageNames, linkedPackages) {
   }
 }
 
-function listObjectiveCSignatures(generatedHeader) {
-  const [protocol] = generatedHeader.match(/@protocol[^]*?@end/);
+function listObjectiveCSignatures(generatedHeader, protocolName) {
+  const [protocol] = generatedHeader.match(new RegExp(`@protocol ${protocolName}\\b[^]*?@end`));
   return protocol.match(/^- [^;]+/gm);
 }
 

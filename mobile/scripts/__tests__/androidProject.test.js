@@ -5,6 +5,7 @@ const { XMLParser, XMLValidator } = require('fast-xml-parser');
 const { name: appName } = require('../../app.json');
 const { codegenConfig, version } = require('../../package.json');
 const { MOBILE_DIRECTORY, getPackagePath } = require('../paths');
+const { listTurboModuleNames, readFileBySuffix } = require('../turboModules');
 
 const ANDROID_DIRECTORY = path.join(MOBILE_DIRECTORY, 'android');
 const MAIN_DIRECTORY = path.join(ANDROID_DIRECTORY, 'app/src/main');
@@ -68,10 +69,18 @@ test.each(sourcePaths.filter((filePath) => filePath.endsWith('.kt')))(
   },
 );
 
-test('codegen writes the billing spec into the package of its implementation', () => {
-  const packagePath = codegenConfig.android.javaPackageName.replaceAll('.', '/');
+describe.each(listTurboModuleNames())('the %s module', (name) => {
+  test('imports its spec from the codegen package', () => {
+    const expected = `import ${codegenConfig.android.javaPackageName}.Native${name}Spec`;
 
-  expect(sourcePaths).toContain(`java/${packagePath}/StoreBillingModule.kt`);
+    expect(readFileBySuffix(MAIN_DIRECTORY, `${name}Module.kt`)).toContain(expected);
+  });
+
+  test('is registered', () => {
+    const expected = `Native${name}Spec.NAME to ::${name}Module`;
+
+    expect(readSource('java/it/rispondo/app/RispondoPackage.kt')).toContain(expected);
+  });
 });
 
 test('the activity starts the component that the entry points register', () => {

@@ -6,6 +6,7 @@ const xcode = require('xcode');
 const { name: appName } = require('../../app.json');
 const { codegenConfig, version } = require('../../package.json');
 const { MOBILE_DIRECTORY, getPackagePath } = require('../paths');
+const { listTurboModuleNames, readFileBySuffix } = require('../turboModules');
 
 const IOS_DIRECTORY = path.join(MOBILE_DIRECTORY, 'ios');
 const APP_DIRECTORY = path.join(IOS_DIRECTORY, 'Rispondo');
@@ -97,10 +98,11 @@ test('the scene delegate starts the component that the entry points register', (
   expect(readSource(`${className}.swift`)).toContain(`withModuleName: "${appName}"`);
 });
 
-test('codegen registers the class that implements the billing spec', () => {
-  const { className } = codegenConfig.ios.modules.StoreBilling;
+test.each(listTurboModuleNames())('codegen registers the class that implements %s', (name) => {
+  const { className } = codegenConfig.ios.modules[name];
+  const source = readFileBySuffix(APP_DIRECTORY, `${name}Module.mm`);
 
-  expect(readSource(`Billing/${className}.mm`)).toContain(`@implementation ${className}`);
+  expect(source).toContain(`@implementation ${className}`);
 });
 
 test('the fonts of the icon package are registered', () => {

@@ -44,7 +44,13 @@ test('a generated Java method is translated to its Kotlin override', () => {
 test('only the protocol methods of a generated header are required', () => {
   const header = '@protocol Spec\n- (void)observe;\n@end\n@interface Base\n- (void)emit;\n@end';
 
-  expect(listObjectiveCSignatures(header)).toEqual(['- (void)observe']);
+  expect(listObjectiveCSignatures(header, 'Spec')).toEqual(['- (void)observe']);
+});
+
+test('the methods of another protocol in the header are not required', () => {
+  const header = '@protocol First\n- (void)play;\n@end\n@protocol Second\n- (void)purchase;\n@end';
+
+  expect(listObjectiveCSignatures(header, 'Second')).toEqual(['- (void)purchase']);
 });
 
 test('a native method whose parameters differ from the spec fails', () => {

@@ -3,8 +3,8 @@ import { useCallback } from 'react';
 import { AppState } from 'react-native';
 
 /**
- * Calls `stop` when the screen loses focus or unmounts, and when the app leaves the foreground,
- * which is the only sign of an incoming call on Android. `stop` must be a stable reference.
+ * Calls `stop` when the screen loses focus or unmounts, and when the app leaves the foreground.
+ * `stop` must be a stable reference.
  */
 export function useStopWhenInactive(stop: () => void): void {
   useFocusEffect(

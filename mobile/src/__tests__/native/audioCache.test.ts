@@ -1,3 +1,5 @@
+import '../support/nativeAudioSession';
+
 import {
   directories,
   files,
@@ -6,6 +8,7 @@ import {
 } from '../../__mocks__/@dr.pogodin/react-native-fs';
 import { createAudioCache } from '../../services/native/audioCache';
 import { createAudioRecorder } from '../../services/native/audioRecorder';
+import { createAudioSession } from '../../services/native/audioSession';
 import { sharing } from '../../services/native/sharing';
 
 const CONTENT = new Uint8Array([0, 128, 255]).buffer;
@@ -82,7 +85,7 @@ test('removing a file that was never cached succeeds', async () => {
 
 test('clearing removes the last recording and a save in progress', async () => {
   const cache = createAudioCache();
-  await createAudioRecorder().start(jest.fn(), jest.fn());
+  await createAudioRecorder(createAudioSession()).start(jest.fn(), jest.fn());
 
   await Promise.all([cache.saveFile('first.m4a', CONTENT), cache.clear()]);
 

@@ -1,5 +1,10 @@
+import { nativeAudioSession } from '../support/nativeAudioSession';
+
+import { waitFor } from '@testing-library/react-native';
+
 import { getLatestSound } from '../../__mocks__/react-native-nitro-sound';
 import { createAudioPlayer } from '../../services/native/audioPlayer';
+import { createAudioSession } from '../../services/native/audioSession';
 
 const URI = 'file:///first.m4a';
 
@@ -8,7 +13,7 @@ function buildOptions(overrides = {}) {
 }
 
 async function startPlayback(overrides = {}) {
-  const player = createAudioPlayer();
+  const player = createAudioPlayer(createAudioSession());
   const options = buildOptions(overrides);
   await player.start(URI, options);
   return { player, sound: getLatestSound(), ...options };
@@ -90,7 +95,7 @@ test('an end event that arrives after stop is ignored', async () => {
 });
 
 test('a stop during a slow start leaves nothing playing', async () => {
-  const player = createAudioPlayer();
+  const player = createAudioPlayer(createAudioSession());
 
   await Promise.all([player.start(URI, buildOptions()), player.stop()]);
 
@@ -104,4 +109,52 @@ test('a replaced playback receives no more progress', async () => {
   sound.playbackListener?.({ currentPosition: 100, duration: 30_000 });
 
   expect(onProgress).not.toHaveBeenCalled();
+});
+
+test('playback activates the audio session', async () => {
+  await startPlayback();
+
+  expect(nativeAudioSession.isActive).toBe(true);
+});
+
+test.each(['pause', 'stop'] as const)('%s deactivates the audio session', async (command) => {
+  const { player } = await startPlayback();
+
+  await player[command]();
+
+  expect(nativeAudioSession.isActive).toBe(false);
+});
+
+test('the end of the file deactivates the audio session', async () => {
+  const { sound } = await startPlayback();
+
+  sound.endListener?.();
+
+  expect(nativeAudioSession.isActive).toBe(false);
+});
+
+test('resume reactivates the audio session', async () => {
+  const { player } = await startPlayback();
+  await player.pause();
+
+  await player.resume();
+
+  expect(nativeAudioSession.isActive).toBe(true);
+});
+
+test('a loss of audio focus stops playback and reports the end', async () => {
+  const { sound, onEnd } = await startPlayback();
+
+  nativeAudioSession.emitFocusLoss();
+
+  await waitFor(() => expect(onEnd).toHaveBeenCalledTimes(1));
+  expect(sound.player).toBeNull();
+});
+
+test('playback does not start when audio focus is denied', async () => {
+  nativeAudioSession.isFocusDenied = true;
+
+  await expect(startPlayback()).rejects.toThrow('requestAudioFocus');
+
+  expect(getLatestSound().player).toBeNull();
 });

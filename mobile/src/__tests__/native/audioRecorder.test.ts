@@ -1,10 +1,13 @@
+import { nativeAudioSession } from '../support/nativeAudioSession';
+
 import { toByteArray } from 'base64-js';
 
 import { RECORDED_BASE64_CONTENT, getLatestSound } from '../../__mocks__/react-native-nitro-sound';
 import { createAudioRecorder } from '../../services/native/audioRecorder';
+import { createAudioSession } from '../../services/native/audioSession';
 
 async function startRecording() {
-  const recorder = createAudioRecorder();
+  const recorder = createAudioRecorder(createAudioSession());
   const onProgress = jest.fn();
   const onInterruption = jest.fn();
   await recorder.start(onProgress, onInterruption);
@@ -84,9 +87,48 @@ test('no interruption is reported after stop', async () => {
 });
 
 test('a stop during a slow start releases the microphone', async () => {
-  const recorder = createAudioRecorder();
+  const recorder = createAudioRecorder(createAudioSession());
 
   await Promise.all([recorder.start(jest.fn(), jest.fn()), recorder.stop()]);
+
+  expect(getLatestSound().recorder).toBeNull();
+});
+
+test('recording activates the audio session', async () => {
+  await startRecording();
+
+  expect(nativeAudioSession.isActive).toBe(true);
+});
+
+test('stop deactivates the audio session', async () => {
+  const { recorder } = await startRecording();
+
+  await recorder.stop();
+
+  expect(nativeAudioSession.isActive).toBe(false);
+});
+
+test('a failed stop deactivates the audio session', async () => {
+  const { recorder, sound } = await startRecording();
+  jest.spyOn(sound, 'stopRecorder').mockRejectedValue(new Error('stop failed'));
+
+  await expect(recorder.stop()).rejects.toThrow('stop failed');
+
+  expect(nativeAudioSession.isActive).toBe(false);
+});
+
+test('a loss of audio focus is reported as an interruption', async () => {
+  const { onInterruption } = await startRecording();
+
+  nativeAudioSession.emitFocusLoss();
+
+  expect(onInterruption).toHaveBeenCalledTimes(1);
+});
+
+test('the microphone stays closed when audio focus is denied', async () => {
+  nativeAudioSession.isFocusDenied = true;
+
+  await expect(startRecording()).rejects.toThrow('requestAudioFocus');
 
   expect(getLatestSound().recorder).toBeNull();
 });

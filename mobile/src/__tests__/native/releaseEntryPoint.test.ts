@@ -1,3 +1,4 @@
+import '../support/nativeAudioSession';
 import { renderRegisteredRoot } from '../support/nativeRoot';
 import { nativeStoreBilling } from '../support/nativeStoreBilling';
 

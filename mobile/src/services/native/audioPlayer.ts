@@ -1,6 +1,7 @@
 import { createSound } from 'react-native-nitro-sound';
 
 import type { AudioPlayer, PlaybackOptions } from '../types';
+import type { AudioSession } from './audioSession';
 import { createTaskQueue } from './taskQueue';
 
 const PROGRESS_INTERVAL_S = 0.1;
@@ -11,7 +12,7 @@ interface Playback {
   speed: number;
 }
 
-export function createAudioPlayer(): AudioPlayer {
+export function createAudioPlayer(session: AudioSession): AudioPlayer {
   const sound = createSound();
   // nitro-sound runs each command on a thread pool, so concurrent commands could be reordered.
   const enqueueTask = createTaskQueue();
@@ -25,9 +26,12 @@ export function createAudioPlayer(): AudioPlayer {
     }
   });
   sound.addPlaybackEndListener(() => {
-    const endedPlayback = playback;
-    playback = null;
-    endedPlayback?.options.onEnd();
+    if (playback) {
+      const { options } = playback;
+      playback = null;
+      session.release('player');
+      options.onEnd();
+    }
   });
 
   /** Skips `command` if the playback ends first, because Android would then restart the file. */
@@ -41,14 +45,18 @@ export function createAudioPlayer(): AudioPlayer {
 
   async function stopPlayback(): Promise<void> {
     playback = null;
-    await sound.stopPlayer();
+    await sound.stopPlayer().finally(() => session.release('player'));
+  }
+
+  function interruptPlayback(): Promise<void> {
+    return enqueueCommand(({ options }) => stopPlayback().finally(() => options.onEnd()));
   }
 
   return {
     start: (uri, options) =>
       enqueueTask(async () => {
         await stopPlayback();
-        await sound.startPlayer(uri);
+        await session.acquire('player', interruptPlayback, () => sound.startPlayer(uri));
         const current: Playback = { options, state: 'starting', speed: options.speed };
         playback = current;
         // Seeking rejects before playback starts, and Android resets the speed on every start.
@@ -63,12 +71,13 @@ export function createAudioPlayer(): AudioPlayer {
       enqueueCommand(async (current) => {
         current.state = 'paused';
         await sound.pausePlayer();
+        session.release('player');
       }),
 
     resume: () =>
       enqueueCommand(async (current) => {
         if (current.state === 'paused') {
-          await sound.resumePlayer();
+          await session.acquire('player', interruptPlayback, () => sound.resumePlayer());
           await sound.setPlaybackSpeed(current.speed);
           current.state = 'playing';
         }

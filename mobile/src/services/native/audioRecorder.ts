@@ -3,6 +3,7 @@ import { toByteArray } from 'base64-js';
 import { type AudioSet, createSound } from 'react-native-nitro-sound';
 
 import type { AudioRecorder } from '../types';
+import type { AudioSession } from './audioSession';
 import { RECORDING_DIRECTORY, createPrivateDirectory, removePathIfExists } from './fileSystem';
 import { createTaskQueue } from './taskQueue';
 
@@ -23,7 +24,7 @@ function normalizeLevel(levelDbfs: number): number {
   return Math.min(1, Math.max(0, 1 - levelDbfs / SILENCE_LEVEL_DBFS));
 }
 
-export function createAudioRecorder(): AudioRecorder {
+export function createAudioRecorder(session: AudioSession): AudioRecorder {
   const sound = createSound();
   // A stop that overtook a slow start would leave the microphone open.
   const enqueueTask = createTaskQueue();
@@ -42,13 +43,18 @@ export function createAudioRecorder(): AudioRecorder {
           interruptionTimer = setTimeout(onInterruption, INTERRUPTION_TIMEOUT_MS);
           onProgress({ durationMs: currentPosition, level: normalizeLevel(currentMetering) });
         });
-        await sound.startRecorder(RECORDING_PATH, SPEECH_SETTINGS, /* meteringEnabled */ true);
+        await session.acquire('recorder', onInterruption, () =>
+          sound.startRecorder(RECORDING_PATH, SPEECH_SETTINGS, /* meteringEnabled */ true),
+        );
       }),
 
     stop: () =>
       enqueueTask(async () => {
         sound.removeRecordBackListener();
-        const uri = await sound.stopRecorder().finally(() => clearTimeout(interruptionTimer));
+        const uri = await sound.stopRecorder().finally(() => {
+          clearTimeout(interruptionTimer);
+          session.release('recorder');
+        });
         const bytes = new Uint8Array(toByteArray(await readFile(RECORDING_PATH, 'base64')));
         return { uri, content: bytes.buffer, contentType: 'audio/mp4' };
       }),

@@ -3,6 +3,7 @@ import { addressBook } from './addressBook';
 import { createAudioCache } from './audioCache';
 import { createAudioPlayer } from './audioPlayer';
 import { createAudioRecorder } from './audioRecorder';
+import { createAudioSession } from './audioSession';
 import { tokenStorage } from './keychain';
 import { createPermissions } from './permissions';
 import { sharing } from './sharing';
@@ -12,11 +13,12 @@ import { clipboard, createConnectivity, device, haptics, links } from './system'
 export type RemoteServices = Pick<Services, 'apiUrl' | 'billing' | 'crashReporter' | 'push'>;
 
 export function createDeviceServices(): Omit<Services, keyof RemoteServices | 'offlineCache'> {
+  const audioSession = createAudioSession();
   return {
     addressBook,
     audioCache: createAudioCache(),
-    audioPlayer: createAudioPlayer(),
-    audioRecorder: createAudioRecorder(),
+    audioPlayer: createAudioPlayer(audioSession),
+    audioRecorder: createAudioRecorder(audioSession),
     clipboard,
     connectivity: createConnectivity(),
     device,

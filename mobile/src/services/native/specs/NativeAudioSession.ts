@@ -1,0 +1,12 @@
+import { type CodegenTypes, type TurboModule, TurboModuleRegistry } from 'react-native';
+
+/** While active, keeps the screen on and holds Android's audio focus. nitro-sound does neither. */
+export interface Spec extends TurboModule {
+  /** Idempotent. Android rejects with the code `audio_focus_denied`, as during a phone call. */
+  activateSession(): Promise<void>;
+  deactivateSession(): void;
+  /** Android only: iOS stops interrupted audio by itself. */
+  readonly onFocusLoss: CodegenTypes.EventEmitter<void>;
+}
+
+export default TurboModuleRegistry.getEnforcing<Spec>('AudioSession');
