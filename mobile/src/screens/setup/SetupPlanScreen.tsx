@@ -13,15 +13,17 @@ export function SetupPlanScreen({ navigation, route }: WizardScreenProps) {
   const { service_number, subscription } = useMe();
   const activePlan = getActivePlan(subscription);
   const [wasOpenedWithoutNumber] = useState(service_number === null);
-  const hasDialledCode = useForwardingCodes().some(({ isDialled }) => isDialled);
+  const codes = useForwardingCodes();
+  const hasDialledCode = codes.some(({ isDialled }) => isDialled);
+  const resumedStep = codes.every(({ isDialled }) => isDialled) ? 'SetupTest' : 'SetupCodes';
   const header = <WizardHeader step={route.name} />;
 
   // A restart can open this step from a cached account that predates the purchase.
   useEffect(() => {
     if (wasOpenedWithoutNumber && hasDialledCode && navigation.isFocused()) {
-      navigation.navigate('SetupCodes');
+      navigation.navigate(resumedStep);
     }
-  }, [hasDialledCode, navigation, wasOpenedWithoutNumber]);
+  }, [hasDialledCode, navigation, resumedStep, wasOpenedWithoutNumber]);
 
   if (activePlan === null) {
     return <PlanSelection header={header} />;
