@@ -27,6 +27,15 @@ test('a withheld call offers screening and no call back', async () => {
   expect(screen.queryByRole('button', { name: 'Richiama' })).not.toBeOnTheScreen();
 });
 
+test('the action of a withheld call opens the screening rules', async () => {
+  await renderCallsTab([buildCall(WITHHELD_CALLER)]);
+  await pressButton('Ha riattaccato');
+
+  await pressButton('Gestisci i numeri privati');
+
+  expect(await screen.findByRole('switch', { name: /privat/ })).toBeOnTheScreen();
+});
+
 test.each([
   ['online', true],
   ['offline', false],

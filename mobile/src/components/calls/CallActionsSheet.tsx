@@ -31,7 +31,7 @@ export function CallActionsSheet({ call, visible, onClose }: CallActionsSheetPro
           label: t('screenWithheld'),
           icon: 'incognito',
           tone: 'warning',
-          onPress: () => navigation.navigate('BlockList'),
+          onPress: () => navigation.navigate('BlockList', { section: 'rules' }),
         },
       ];
     }
