@@ -54,7 +54,7 @@ function openPushTarget({ kind, messageId }: PushEvent): void {
     const tabName = kind === 'missed_call' ? 'Calls' : 'Messages';
     navigationRef.navigate('Tabs', { screen: tabName }, { pop: true });
   } else {
-    navigationRef.navigate('MessageDetail', { messageId });
+    navigationRef.navigate('MessageDetail', { messageId }, { pop: true });
   }
 }
 

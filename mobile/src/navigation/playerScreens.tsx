@@ -10,10 +10,11 @@ export type PlayerParamList = {
 
 export const playerScreens = (
   <>
-    {/* `getId` lets a push open one message above another. */}
     <Stack.Screen
       name="MessageDetail"
       component={MessageDetailScreen}
+      // One message can open above another. Pass `pop: true` to open one that may be in the stack
+      // already: the router would otherwise move it to the top, which freezes the native stack.
       getId={({ params }) => params.messageId}
       // iOS 26 goes back on a right swipe anywhere, which would include a drag on the waveform.
       options={{ fullScreenGestureEnabled: false }}

@@ -31,7 +31,7 @@ export function HistoryRow({ call }: { call: Call }) {
       subtitle={message.transcript ?? describeOutcome(call)}
       subtitleLineCount={2}
       chevron
-      onPress={() => navigation.navigate('MessageDetail', { messageId: message.id })}
+      onPress={() => navigation.navigate('MessageDetail', { messageId: message.id }, { pop: true })}
     />
   );
 }
