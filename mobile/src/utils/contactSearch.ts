@@ -3,7 +3,8 @@ import { getSearchWords } from './searchText';
 
 const NON_LETTER_INITIAL = '#';
 const LETTER_PATTERN = /\p{L}/u;
-const ITALIAN_CODE_PATTERN = /^[^\d+]*(\+|00)39/;
+// A stored number may have `+` for `00`, and may lack Italy's country code.
+const DIALLING_PREFIX_PATTERN = /^[^\d+]*(\+|00)(39)?/;
 
 /** A contact with its search keys, which are too slow to compute on every keystroke. */
 export interface SearchableContact extends DeviceContact {
@@ -45,7 +46,7 @@ export function buildSearchableContacts(contacts: DeviceContact[]): SearchableCo
 export function searchContacts(contacts: SearchableContact[], query: string): SearchableContact[] {
   const wordStarts = getSearchWords(query).map((word) => ` ${word}`);
   const isNumberQuery = !LETTER_PATTERN.test(query);
-  const digits = getDigits(query.replace(ITALIAN_CODE_PATTERN, ''));
+  const digits = getDigits(query.replace(DIALLING_PREFIX_PATTERN, ''));
 
   return contacts.filter(
     ({ nameKey, numberKey }) =>

@@ -23,6 +23,7 @@ test.each([
   ['555 019', ['Niccolò Ricci']],
   ['+39 338', ['Niccolò Ricci']],
   ['0039 333-555', ['zio Gino']],
+  ['0033 6 12', ['Élodie D’Amico']],
   ['ino', []],
   ['gino 338', []],
 ])('"%s" finds %j', (query, expectedNames) => {
