@@ -1,12 +1,5 @@
 import type { ReactNode, Ref } from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StatusBar,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { ScrollView, StatusBar, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles, useTheme } from '../../theme';
@@ -46,13 +39,7 @@ export function Screen({
   const hasDarkTop = underStatusBar || colorScheme === 'dark';
 
   return (
-    // An edge-to-edge Android window does not resize for the keyboard, so both platforms need
-    // `padding`. The offset cancels the bottom inset, which the keyboard covers.
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-insets.bottom}
-      style={[styles.screen, !underStatusBar && { paddingTop: insets.top }]}
-    >
+    <View style={[styles.screen, !underStatusBar && { paddingTop: insets.top }]}>
       <StatusBar barStyle={hasDarkTop ? 'light-content' : 'dark-content'} />
       {header}
       {scrollable ? (
@@ -73,7 +60,7 @@ export function Screen({
         <View style={[styles.fixedContent, contentStyle]}>{children}</View>
       )}
       {footer ? <View style={[screenPadding, styles.footer]}>{footer}</View> : null}
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 

@@ -1,13 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  AccessibilityInfo,
-  KeyboardAvoidingView,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { AccessibilityInfo, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { Easing, SlideInDown, SlideOutDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -53,55 +46,48 @@ export function SheetPanel({
       onAccessibilityEscape={onClose}
       entering={ENTERING_ANIMATION}
       exiting={EXITING_ANIMATION}
-      style={[StyleSheet.absoluteFill, !isActive && styles.hidden]}
+      style={[StyleSheet.absoluteFill, { paddingTop: insets.top }, !isActive && styles.hidden]}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={-insets.bottom}
-        style={[styles.container, { paddingTop: insets.top }]}
-      >
-        <Pressable
-          accessible={false}
-          tabIndex={-1}
-          onPress={() => onClose()}
-          style={styles.dismissArea}
-        />
-        <Animated.View style={[styles.panel, { paddingBottom: insets.bottom }, dragStyle]}>
-          <GestureDetector gesture={dragGesture}>
-            <View collapsable={false}>
-              <View style={styles.handle} />
-              <View style={styles.header}>
-                <Text role="heading" variant="heading" numberOfLines={3} style={styles.title}>
-                  {title}
-                </Text>
-                <IconButton
-                  icon="close"
-                  label={t('close')}
-                  variant="plain"
-                  color="textSecondary"
-                  onPress={onClose}
-                />
-              </View>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => onClose()}
+        style={styles.dismissArea}
+      />
+      <Animated.View style={[styles.panel, { paddingBottom: insets.bottom }, dragStyle]}>
+        <GestureDetector gesture={dragGesture}>
+          <View collapsable={false}>
+            <View style={styles.handle} />
+            <View style={styles.header}>
+              <Text role="heading" variant="heading" numberOfLines={3} style={styles.title}>
+                {title}
+              </Text>
+              <IconButton
+                icon="close"
+                label={t('close')}
+                variant="plain"
+                color="textSecondary"
+                onPress={onClose}
+              />
             </View>
-          </GestureDetector>
-          <ScrollView
-            alwaysBounceVertical={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
-            {description ? <Text color="textSecondary">{description}</Text> : null}
-            {children}
-          </ScrollView>
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
-        </Animated.View>
-      </KeyboardAvoidingView>
+          </View>
+        </GestureDetector>
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          {description ? <Text color="textSecondary">{description}</Text> : null}
+          {children}
+        </ScrollView>
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </Animated.View>
     </Animated.View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   hidden: { display: 'none' },
-  container: { flex: 1 },
   dismissArea: { flexGrow: 1, minHeight: spacing.xl },
   panel: {
     flexShrink: 1,
