@@ -10,7 +10,8 @@ import { RESOURCES } from './resources';
 
 export const QUERY_CACHE_KEY = 'queries';
 export const MAX_PERSISTED_PAGE_COUNT = 5;
-export const MAX_PERSISTED_QUERIES_PER_RESOURCE = 100;
+/** Exceeds the server's limit of 100 groups, so that their members never evict the group list. */
+export const MAX_PERSISTED_QUERIES_PER_RESOURCE = 150;
 const WRITE_INTERVAL_MS = 1000;
 
 type PersistedQuery = DehydratedState['queries'][number];

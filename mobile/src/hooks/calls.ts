@@ -25,9 +25,3 @@ export function useCallList(filter: CallFilter) {
 export function useCallStatistics() {
   return useQuery({ queryKey: ['calls', 'statistics'], queryFn: fetchCallStatistics });
 }
-
-/** Keeps the data of the Calls tab in the offline cache before that tab is first opened. */
-export function useCallsPrefetch(): void {
-  useCallList({});
-  useCallStatistics();
-}

@@ -1,4 +1,5 @@
 import { useMutation, useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import {
   addMembers,
@@ -13,7 +14,8 @@ import {
   type NewGroupMember,
 } from '../api/groups';
 import { invalidateResources } from '../api/resources';
-import { usePaginatedList } from './usePaginatedList';
+import { useIsOnline } from '../store/connection';
+import { createListOptions, flattenPages, usePaginatedList, type Pages } from './usePaginatedList';
 
 const GROUP_LIST_KEY = ['groups', 'list'];
 
@@ -43,11 +45,35 @@ export function useGroupsWithNumber(number: string) {
   });
 }
 
-export function useGroupMembers(groupId: string) {
-  return usePaginatedList<GroupMember>({
+function createMemberListOptions(groupId: string) {
+  return createListOptions<GroupMember>({
     queryKey: ['groups', 'members', groupId],
     queryFn: ({ pageParam }) => fetchMembers(groupId, pageParam),
   });
+}
+
+export function useGroupMembers(groupId: string) {
+  return usePaginatedList<GroupMember>(createMemberListOptions(groupId));
+}
+
+/** Each group costs a request, so its members are skipped while the cache has as many of them. */
+export function useGroupsPrefetch(): void {
+  const queryClient = useQueryClient();
+  const isOnline = useIsOnline();
+  const groups = useGroups().data;
+
+  useEffect(() => {
+    if (!isOnline || groups === undefined) {
+      return;
+    }
+    for (const group of groups) {
+      const options = createMemberListOptions(group.id);
+      const cachedPages = queryClient.getQueryData<Pages<GroupMember>>(options.queryKey);
+      if (cachedPages === undefined || flattenPages(cachedPages).length !== group.member_count) {
+        queryClient.prefetchInfiniteQuery(options);
+      }
+    }
+  }, [groups, isOnline, queryClient]);
 }
 
 /** Renames the group `groupId`, or creates one without it. The caller displays the error. */

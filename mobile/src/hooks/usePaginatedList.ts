@@ -50,12 +50,16 @@ export function getInitialSubset<Item>(
   };
 }
 
-export function usePaginatedList<Item>(options: PaginatedListOptions<Item>) {
-  const query = useInfiniteQuery({
+export function createListOptions<Item>(options: PaginatedListOptions<Item>) {
+  return {
     ...options,
     initialPageParam: undefined as Cursor,
-    getNextPageParam: (page) => page.next_cursor,
-  });
+    getNextPageParam: (page: Page<Item>) => page.next_cursor,
+  };
+}
+
+export function usePaginatedList<Item>(options: PaginatedListOptions<Item>) {
+  const query = useInfiniteQuery(createListOptions(options));
   const items = useMemo(() => flattenPages(query.data), [query.data]);
   const isEmpty = query.data !== undefined && !query.isPlaceholderData && items.length === 0;
   return { items, isEmpty, query };

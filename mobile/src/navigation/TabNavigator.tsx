@@ -5,8 +5,8 @@ import {
 import { useTranslation } from 'react-i18next';
 
 import { Icon, type IconName } from '../components/ui';
-import { useCallsPrefetch } from '../hooks/calls';
 import { useMe } from '../hooks/me';
+import { useListPrefetch } from '../hooks/useListPrefetch';
 import { CallsScreen } from '../screens/calls/CallsScreen';
 import { GreetingsScreen } from '../screens/greetings/GreetingsScreen';
 import { MessagesScreen } from '../screens/messages/MessagesScreen';
@@ -39,7 +39,7 @@ export function TabNavigator() {
   const { t } = useTranslation('ui', { keyPrefix: 'tabs' });
   const unreadCount = useMe().unread_message_count;
   const unreadBadge = unreadCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : unreadCount;
-  useCallsPrefetch();
+  useListPrefetch();
 
   return (
     <Tab.Navigator

@@ -1,8 +1,8 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { BlockedPrefix } from '../../api/blockedPrefixes';
+import { useBlockedPrefixes } from '../../hooks/blockedPrefixes';
 import { useRights } from '../../hooks/me';
 import { RingNotice } from '../blocks/RingNotice';
 import { ExpiredBanner } from '../ExpiredBanner';
@@ -15,13 +15,10 @@ import { PrefixRow } from './PrefixRow';
 import { RuleSwitches } from './RuleSwitches';
 import { UnblockPrefixSheet } from './UnblockPrefixSheet';
 
-interface ScreeningRulesProps {
-  prefixesQuery: UseQueryResult<BlockedPrefix[]>;
-}
-
-export function ScreeningRules({ prefixesQuery }: ScreeningRulesProps) {
+export function ScreeningRules() {
   const { t } = useTranslation(['screening', 'blocks']);
   const { isActive } = useRights();
+  const prefixesQuery = useBlockedPrefixes();
   const [entryToUnblock, setEntryToUnblock] = useState<BlockedPrefix | null>(null);
   const blockedPrefixes = prefixesQuery.data;
 

@@ -6,7 +6,6 @@ import { BlockedNumberList } from '../../components/blocks/BlockedNumberList';
 import { HeaderWithControl } from '../../components/HeaderWithControl';
 import { ScreeningRules } from '../../components/screening/ScreeningRules';
 import { IconButton, Screen, SegmentedControl } from '../../components/ui';
-import { useBlockedPrefixes } from '../../hooks/blockedPrefixes';
 import { useRights } from '../../hooks/me';
 import type { ScreenProps } from '../../navigation/types';
 
@@ -14,8 +13,6 @@ export function BlockListScreen({ navigation, route }: ScreenProps<'BlockList'>)
   const section = route.params?.section ?? 'numbers';
   const { t } = useTranslation('blocks');
   const { isActive } = useRights();
-  // Loaded with the screen, so that the rules open without a skeleton and are cached for offline use.
-  const prefixesQuery = useBlockedPrefixes();
   const [isAddSheetOpen, setIsAddSheetOpen] = useState(false);
   const openAddSheet = () => setIsAddSheetOpen(true);
 
@@ -43,11 +40,7 @@ export function BlockListScreen({ navigation, route }: ScreenProps<'BlockList'>)
 
   return (
     <Screen scrollable={false} header={header}>
-      {section === 'numbers' ? (
-        <BlockedNumberList onAdd={openAddSheet} />
-      ) : (
-        <ScreeningRules prefixesQuery={prefixesQuery} />
-      )}
+      {section === 'numbers' ? <BlockedNumberList onAdd={openAddSheet} /> : <ScreeningRules />}
       <AddBlockSheet visible={isAddSheetOpen} onClose={() => setIsAddSheetOpen(false)} />
     </Screen>
   );
