@@ -15,7 +15,7 @@ from app.schemas.messages import (
     MessageSelection,
     MessageUpdate,
 )
-from app.services import message_search, messages
+from app.services import callers, message_search, messages
 
 blueprint = create_subscriber_blueprint("messages")
 
@@ -89,5 +89,7 @@ def delete_messages(json: MessageSelection) -> Response:
 @blueprint.get("/callers")
 @define_endpoint(CallerNumbers)
 def list_caller_numbers() -> CallerNumbers:
-    """List the numbers that left a message, for matching contact names on the phone."""
-    return CallerNumbers(numbers=message_search.list_caller_numbers(get_current_profile().id))
+    """List the numbers that left a message, for matching caller names on the phone."""
+    user_id = get_current_profile().id
+    numbers = message_search.list_caller_numbers(user_id)
+    return CallerNumbers(numbers=numbers, labels=callers.load_labels(user_id, numbers))

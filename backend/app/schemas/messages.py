@@ -64,3 +64,4 @@ class MessageBulkUpdate(MessageSelection, MessageUpdate):
 
 class CallerNumbers(ResponseSchema):
     numbers: list[str]
+    labels: dict[str, str] = Field(description="The group member label of each number with one.")

@@ -1,6 +1,6 @@
 """How the caller of a stored call is presented to the subscriber."""
 
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
@@ -26,7 +26,7 @@ class CallerDetails:
 def describe_callers(user_id: UUID, calls: Sequence[Call]) -> list[CallerDetails]:
     """Return one entry for each of `calls`, in the same order."""
     numbers = [get_visible_number(call) for call in calls]
-    labels = _load_labels(user_id, {number for number in numbers if number})
+    labels = load_labels(user_id, {number for number in numbers if number})
     return [
         CallerDetails(
             caller_number=call.caller_number,
@@ -46,7 +46,8 @@ def get_visible_number(call: Call) -> str | None:
     return call.identified_number if get_settings().reveal_withheld_numbers else call.caller_number
 
 
-def _load_labels(user_id: UUID, numbers: set[str]) -> dict[str, str | None]:
+def load_labels(user_id: UUID, numbers: Collection[str]) -> dict[str, str]:
+    """Return the group member label of each of `numbers` that has one."""
     rows = db.session.execute(
         select(GroupMember.number_e164, GroupMember.label)
         .join(Group)

@@ -1,6 +1,7 @@
 import { apiClient, fetchAudio } from './client';
 import type { Schemas } from './types';
 
+export type CallerNumbers = Schemas['CallerNumbers'];
 export type Message = Schemas['Message'];
 export type MessageDetail = Schemas['MessageDetail'];
 export type MessagePage = Schemas['MessagePage'];
@@ -39,10 +40,10 @@ export function getAudioFileName(message: Message): string {
   return `${message.audio_key}.m4a`;
 }
 
-/** Returns every number that has left a message. */
-export async function fetchCallerNumbers(): Promise<string[]> {
-  const response = await apiClient.get<Schemas['CallerNumbers']>('/callers');
-  return response.data.numbers;
+/** Returns every number that has left a message, and the labels of those that are in a group. */
+export async function fetchCallerNumbers(): Promise<CallerNumbers> {
+  const response = await apiClient.get<CallerNumbers>('/callers');
+  return response.data;
 }
 
 export async function updateReadState(update: Schemas['MessageBulkUpdate']): Promise<void> {

@@ -5,6 +5,7 @@ import {
   fetchCallerNumbers,
   fetchMessages,
   MAX_SEARCH_NUMBER_COUNT,
+  type CallerNumbers,
   type Message,
 } from '../api/messages';
 import { useIsOnline } from '../store/connection';
@@ -22,22 +23,24 @@ const RESULT_RETENTION_MS = 60_000;
  * Returns the callers whose displayed name matches `query`. Only numbers that have left a message
  * are candidates, so a search sends the server no number that it does not already have.
  */
-function useNumbersMatchingName(query: string, callerNumbers: string[] | undefined): string[] {
+function useNumbersMatchingName(query: string, callers: CallerNumbers | undefined): string[] {
   const queryClient = useQueryClient();
   const findContactName = useContactNameLookup();
 
   const namedCallers = useMemo(() => {
-    const labels = new Map(
+    // Offline, `callers` may be missing or older than the cached messages.
+    const cachedLabels = new Map(
       getCachedMessages(queryClient).map((message) => [
         getCallerNumber(message),
         message.caller_label,
       ]),
     );
-    return [...new Set([...labels.keys(), ...(callerNumbers ?? [])])].flatMap((number) => {
-      const name = number && (findContactName(number) ?? labels.get(number));
+    return [...new Set([...cachedLabels.keys(), ...(callers?.numbers ?? [])])].flatMap((number) => {
+      const name =
+        number && (findContactName(number) ?? callers?.labels[number] ?? cachedLabels.get(number));
       return name ? { number, name } : [];
     });
-  }, [callerNumbers, findContactName, queryClient]);
+  }, [callers, findContactName, queryClient]);
 
   return useMemo(() => {
     const queryWords = getSearchWords(query);

@@ -41,13 +41,26 @@ test('fast typing sends one request, with the trimmed query', async () => {
 });
 
 test('a contact name sends only the matching numbers that have called', async () => {
-  server.respond('GET /callers', { numbers: ['+393475550111', '+393335550123'] });
+  server.respond('GET /callers', { numbers: ['+393475550111', '+393335550123'], labels: {} });
   await renderApp();
 
   await typeQueries('mamma');
 
   await screen.findByText('Nessun risultato');
   expect(getSearchParameters()).toEqual([{ query: 'mamma', number: ['+393475550111'] }]);
+});
+
+test('a member label finds a caller that has no cached message', async () => {
+  server.respond('GET /callers', {
+    numbers: ['+390655500177'],
+    labels: { '+390655500177': 'Idraulico' },
+  });
+  await renderApp();
+
+  await typeQueries('idra');
+
+  await screen.findByText('Nessun risultato');
+  expect(getSearchParameters()).toEqual([{ query: 'idra', number: ['+390655500177'] }]);
 });
 
 test.each([

@@ -12,7 +12,7 @@ export const DEFAULT_RESPONSES = {
   'GET /messages': buildPage([]),
   'GET /calls': buildPage([]),
   'GET /calls/statistics': { days: [] },
-  'GET /callers': { numbers: [] },
+  'GET /callers': { numbers: [], labels: {} },
   'GET /greetings': buildPage([]),
   'GET /groups': buildPage([]),
   'GET /blocks': buildPage([]),
