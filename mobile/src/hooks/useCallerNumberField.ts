@@ -1,13 +1,17 @@
 import { useTranslation } from 'react-i18next';
 
 import { parsePhoneNumber } from '../utils/phoneNumber';
-import { useFormField } from './useFormField';
+import { useFormField, type DraftRef } from './useFormField';
 
 /** Holds the state of a `PhoneNumberField` in which the user types another person's number. */
-export function useCallerNumberField({ duplicateMessage }: { duplicateMessage?: string } = {}) {
+export function useCallerNumberField(
+  draftRef: DraftRef,
+  { duplicateMessage }: { duplicateMessage?: string } = {},
+) {
   const { t } = useTranslation(['contacts', 'errors']);
   const invalidMessage = t('errors:invalid_phone_number');
   const field = useFormField({
+    draftRef,
     errorMessages: { invalid_phone_number: invalidMessage, duplicate_number: duplicateMessage },
   });
 
@@ -23,6 +27,7 @@ export function useCallerNumberField({ duplicateMessage }: { duplicateMessage?: 
   return {
     validateNumber,
     showRequestError: field.showRequestError,
+    clearDraft: field.clearDraft,
     // Autofill would suggest the user's own number.
     props: { ...field.props, label: t('numberField.label'), autoComplete: 'off' as const },
   };

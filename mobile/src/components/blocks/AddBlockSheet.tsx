@@ -5,17 +5,19 @@ import { useTranslation } from 'react-i18next';
 import type { BlockReason } from '../../api/blocks';
 import { useBlockNumber } from '../../hooks/blocks';
 import { useCallerNumberField } from '../../hooks/useCallerNumberField';
+import { useDraftRef, type DraftRef } from '../../hooks/useFormField';
 import { PickContactsButton } from '../contacts/PickContactsButton';
 import { BottomSheet, Button, PhoneNumberField, showToast } from '../ui';
 import { ReasonField } from './ReasonField';
 
-function BlockForm({ onBlocked }: { onBlocked: () => void }) {
+function BlockForm({ draftRef, onBlocked }: { draftRef: DraftRef; onBlocked: () => void }) {
   const { t } = useTranslation('blocks', { keyPrefix: 'block' });
   const blockNumber = useBlockNumber({ showErrorToast: false });
-  const numberField = useCallerNumberField({ duplicateMessage: t('duplicate') });
+  const numberField = useCallerNumberField(draftRef, { duplicateMessage: t('duplicate') });
   const [reason, setReason] = useState<BlockReason>('spam');
 
   function handleBlocked() {
+    numberField.clearDraft();
     showToast(t('success'), 'success');
     onBlocked();
   }
@@ -53,6 +55,7 @@ interface AddBlockSheetProps {
 export function AddBlockSheet({ visible, onClose }: AddBlockSheetProps) {
   const { t } = useTranslation('blocks');
   const navigation = useNavigation();
+  const draftRef = useDraftRef();
 
   function openContactPicker() {
     onClose();
@@ -66,7 +69,7 @@ export function AddBlockSheet({ visible, onClose }: AddBlockSheetProps) {
       description={t('ringNotice')}
       onClose={onClose}
     >
-      <BlockForm onBlocked={onClose} />
+      <BlockForm draftRef={draftRef} onBlocked={onClose} />
       <PickContactsButton onPress={openContactPicker} />
     </BottomSheet>
   );

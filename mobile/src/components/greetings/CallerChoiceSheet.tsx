@@ -2,16 +2,23 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useCallerNumberField } from '../../hooks/useCallerNumberField';
+import { useDraftRef, type DraftRef } from '../../hooks/useFormField';
 import { PickContactsButton } from '../contacts/PickContactsButton';
 import { BottomSheet, Button, PhoneNumberField } from '../ui';
 
-function CallerNumberForm({ onSubmit }: { onSubmit: (number: string) => void }) {
+interface CallerNumberFormProps {
+  draftRef: DraftRef;
+  onSubmit: (number: string) => void;
+}
+
+function CallerNumberForm({ draftRef, onSubmit }: CallerNumberFormProps) {
   const { t } = useTranslation();
-  const numberField = useCallerNumberField();
+  const numberField = useCallerNumberField(draftRef);
 
   function submitNumber() {
     const number = numberField.validateNumber();
     if (number !== null) {
+      numberField.clearDraft();
       onSubmit(number);
     }
   }
@@ -33,6 +40,7 @@ interface CallerChoiceSheetProps {
 export function CallerChoiceSheet({ visible, onClose }: CallerChoiceSheetProps) {
   const { t } = useTranslation('greetings');
   const navigation = useNavigation();
+  const draftRef = useDraftRef();
 
   function openEditor(targetNumber: string) {
     onClose();
@@ -46,7 +54,7 @@ export function CallerChoiceSheet({ visible, onClose }: CallerChoiceSheetProps) 
 
   return (
     <BottomSheet visible={visible} title={t('add.caller.title')} onClose={onClose}>
-      <CallerNumberForm onSubmit={openEditor} />
+      <CallerNumberForm draftRef={draftRef} onSubmit={openEditor} />
       <PickContactsButton onPress={openContactPicker} />
     </BottomSheet>
   );

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useDraftRef } from '../../hooks/useFormField';
 import { PickContactsButton } from '../contacts/PickContactsButton';
 import { BottomSheet, Button, SectionTitle } from '../ui';
 import { MemberForm } from './MemberForm';
@@ -10,6 +11,8 @@ import { MemberForm } from './MemberForm';
 export function AddMembersButton({ groupId }: { groupId: string }) {
   const { t } = useTranslation('groups', { keyPrefix: 'addMembers' });
   const navigation = useNavigation();
+  const numberDraftRef = useDraftRef();
+  const labelDraftRef = useDraftRef();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const closeSheet = () => setIsSheetOpen(false);
 
@@ -24,7 +27,12 @@ export function AddMembersButton({ groupId }: { groupId: string }) {
       <BottomSheet visible={isSheetOpen} title={t('title')} onClose={closeSheet}>
         <PickContactsButton onPress={openContactPicker} />
         <SectionTitle title={t('manualSection')} />
-        <MemberForm groupId={groupId} onAdded={closeSheet} />
+        <MemberForm
+          groupId={groupId}
+          numberDraftRef={numberDraftRef}
+          labelDraftRef={labelDraftRef}
+          onAdded={closeSheet}
+        />
       </BottomSheet>
     </>
   );

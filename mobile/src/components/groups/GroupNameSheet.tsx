@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { MAX_GROUP_NAME_LENGTH, type Group } from '../../api/groups';
 import { useSaveGroup } from '../../hooks/groups';
-import { useFormField } from '../../hooks/useFormField';
+import { useDraftRef, useFormField, type DraftRef } from '../../hooks/useFormField';
 import { BottomSheet, Button, TextField } from '../ui';
 
 interface GroupNameFormProps {
@@ -11,13 +11,19 @@ interface GroupNameFormProps {
   onSaved: (group: Group) => void;
 }
 
-function GroupNameForm({ group, onSaved }: GroupNameFormProps) {
+function GroupNameForm({ group, draftRef, onSaved }: GroupNameFormProps & { draftRef: DraftRef }) {
   const { t } = useTranslation(['groups', 'common', 'errors']);
   const saveGroup = useSaveGroup(group?.id);
   const nameField = useFormField({
     initialText: group?.name,
+    draftRef,
     errorMessages: { duplicate_group_name: t('errors:duplicate_group_name') },
   });
+
+  function handleSaved(savedGroup: Group) {
+    nameField.clearDraft();
+    onSaved(savedGroup);
+  }
 
   function submitName() {
     const name = nameField.text.trim();
@@ -26,7 +32,7 @@ function GroupNameForm({ group, onSaved }: GroupNameFormProps) {
     } else if ([...name].length > MAX_GROUP_NAME_LENGTH) {
       nameField.setError(t('name.tooLong', { limit: MAX_GROUP_NAME_LENGTH }));
     } else if (!saveGroup.isPending) {
-      saveGroup.mutate(name, { onSuccess: onSaved, onError: nameField.showRequestError });
+      saveGroup.mutate(name, { onSuccess: handleSaved, onError: nameField.showRequestError });
     }
   }
 
@@ -57,6 +63,7 @@ interface GroupNameSheetProps extends GroupNameFormProps {
 
 export function GroupNameSheet({ group, onSaved, ...sheetProps }: GroupNameSheetProps) {
   const { t } = useTranslation('groups');
+  const draftRef = useDraftRef();
 
   function handleSaved(savedGroup: Group) {
     sheetProps.onClose();
@@ -65,7 +72,7 @@ export function GroupNameSheet({ group, onSaved, ...sheetProps }: GroupNameSheet
 
   return (
     <BottomSheet {...sheetProps} title={group ? t('rename.title') : t('create.title')}>
-      <GroupNameForm group={group} onSaved={handleSaved} />
+      <GroupNameForm group={group} draftRef={draftRef} onSaved={handleSaved} />
     </BottomSheet>
   );
 }

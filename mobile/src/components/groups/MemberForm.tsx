@@ -3,21 +3,27 @@ import { useTranslation } from 'react-i18next';
 import { MAX_MEMBER_LABEL_LENGTH } from '../../api/groups';
 import { useAddMembers } from '../../hooks/groups';
 import { useCallerNumberField } from '../../hooks/useCallerNumberField';
-import { useFormField } from '../../hooks/useFormField';
+import { useFormField, type DraftRef } from '../../hooks/useFormField';
 import { Button, PhoneNumberField, showToast, TextField } from '../ui';
 
 interface MemberFormProps {
   groupId: string;
+  numberDraftRef: DraftRef;
+  labelDraftRef: DraftRef;
   onAdded: () => void;
 }
 
-export function MemberForm({ groupId, onAdded }: MemberFormProps) {
+export function MemberForm({ groupId, numberDraftRef, labelDraftRef, onAdded }: MemberFormProps) {
   const { t } = useTranslation('groups');
   const addMembers = useAddMembers({ showErrorToast: false });
-  const numberField = useCallerNumberField({ duplicateMessage: t('addMembers.duplicate') });
-  const labelField = useFormField();
+  const numberField = useCallerNumberField(numberDraftRef, {
+    duplicateMessage: t('addMembers.duplicate'),
+  });
+  const labelField = useFormField({ draftRef: labelDraftRef });
 
   function handleAdded() {
+    numberField.clearDraft();
+    labelField.clearDraft();
     showToast(t('addMembers.success', { count: 1 }), 'success');
     onAdded();
   }

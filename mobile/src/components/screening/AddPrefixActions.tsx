@@ -3,13 +3,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useBlockPrefix } from '../../hooks/blockedPrefixes';
-import { useFormField } from '../../hooks/useFormField';
+import { useDraftRef, useFormField, type DraftRef } from '../../hooks/useFormField';
 import { BottomSheet, Button, IconTile, ListItem, RowGroup, showToast, TextField } from '../ui';
 
-function PrefixForm({ onBlocked }: { onBlocked: () => void }) {
+function PrefixForm({ draftRef, onBlocked }: { draftRef: DraftRef; onBlocked: () => void }) {
   const { t } = useTranslation(['screening', 'errors']);
   const blockPrefix = useBlockPrefix({ showErrorToast: false });
   const prefixField = useFormField({
+    draftRef,
     errorMessages: {
       duplicate_prefix: t('errors:duplicate_prefix'),
       invalid_prefix: t('errors:invalid_prefix'),
@@ -20,6 +21,7 @@ function PrefixForm({ onBlocked }: { onBlocked: () => void }) {
   function submitPrefix() {
     blockPrefix.mutate(prefixField.text, {
       onSuccess: () => {
+        prefixField.clearDraft();
         showToast(t('prefixes.success'), 'success');
         onBlocked();
       },
@@ -51,6 +53,7 @@ function PrefixForm({ onBlocked }: { onBlocked: () => void }) {
 export function AddPrefixActions() {
   const { t } = useTranslation('screening');
   const navigation = useNavigation();
+  const draftRef = useDraftRef();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const closeSheet = () => setIsSheetOpen(false);
 
@@ -76,7 +79,7 @@ export function AddPrefixActions() {
         description={t('addPrefix.description')}
         onClose={closeSheet}
       >
-        <PrefixForm onBlocked={closeSheet} />
+        <PrefixForm draftRef={draftRef} onBlocked={closeSheet} />
       </BottomSheet>
     </>
   );
