@@ -1,6 +1,7 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+
+import { useFormField } from './useFormField';
 
 // The server validates strictly. This pattern catches typing errors without refusing real addresses.
 const emailSchema = z.email({ pattern: /^[^\s@,;]+@([^\s@,;.]+\.)+[^\s@,;.]{2,}$/ }).max(254);
@@ -8,13 +9,7 @@ const emailSchema = z.email({ pattern: /^[^\s@,;]+@([^\s@,;.]+\.)+[^\s@,;.]{2,}$
 /** State of an `EmailField`, which is validated on submission and not while typing. */
 export function useEmailInput(initialText = '') {
   const { t } = useTranslation('auth');
-  const [text, setText] = useState(initialText);
-  const [error, setError] = useState<string | null>(null);
-
-  function changeText(newText: string) {
-    setText(newText);
-    setError(null);
-  }
+  const { text, setError, props: fieldProps } = useFormField({ initialText });
 
   /** Returns the normalized address, or shows an error and returns null. */
   function validateEmail(): string | null {
@@ -26,5 +21,5 @@ export function useEmailInput(initialText = '') {
     return null;
   }
 
-  return { fieldProps: { value: text, onChangeText: changeText, error }, setError, validateEmail };
+  return { fieldProps, setError, validateEmail };
 }

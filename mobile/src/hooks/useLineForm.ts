@@ -1,23 +1,19 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { hasErrorCode } from '../api/ApiError';
 import type { Network } from '../api/line';
-import { showToast } from '../components/ui';
-import { getErrorMessage } from '../utils/errorMessage';
 import { formatPhoneNumber, parsePhoneNumber } from '../utils/phoneNumber';
 import { useUpdateLine } from './line';
 import { useMe } from './me';
+import { useFormField } from './useFormField';
 
 export interface LineForm {
-  numberText: string;
-  numberError: string | null;
+  numberFieldProps: ReturnType<typeof useFormField>['props'];
   network: Network | null;
   networkError: string | null;
   /** Another spelling of the saved number is not a change. */
   isChanged: boolean;
   isSaving: boolean;
-  changeNumberText(text: string): void;
   changeNetwork(network: Network): void;
   /** Validates, saves a changed line and then calls `onComplete`. */
   submitLine(onComplete: () => void): void;
@@ -27,31 +23,23 @@ export function useLineForm(): LineForm {
   const { t } = useTranslation(['setup', 'errors']);
   const me = useMe();
   const lineUpdate = useUpdateLine();
-  const [numberText, setNumberText] = useState(() => formatPhoneNumber(me.phone_e164 ?? ''));
-  const [numberError, setNumberError] = useState<string | null>(null);
+  const numberField = useFormField({
+    initialText: formatPhoneNumber(me.phone_e164 ?? ''),
+    errorMessages: {
+      invalid_phone_number: t('errors:invalid_phone_number'),
+      not_a_mobile_number: t('errors:not_a_mobile_number'),
+    },
+  });
   const [network, setNetwork] = useState(me.network);
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const phoneNumber = parsePhoneNumber(numberText);
+  const phoneNumber = parsePhoneNumber(numberField.text);
   const isChanged = phoneNumber !== me.phone_e164 || network !== me.network;
-
-  function changeNumberText(text: string) {
-    setNumberText(text);
-    setNumberError(null);
-  }
-
-  function showSaveError(error: Error) {
-    if (hasErrorCode(error, 'invalid_phone_number', 'not_a_mobile_number')) {
-      setNumberError(getErrorMessage(error));
-    } else {
-      showToast(getErrorMessage(error), 'error');
-    }
-  }
 
   function submitLine(onComplete: () => void) {
     setIsSubmitted(true);
     if (phoneNumber === null) {
-      const isEmpty = numberText.trim() === '';
-      setNumberError(t(isEmpty ? 'line.missingNumber' : 'errors:invalid_phone_number'));
+      const isEmpty = numberField.text.trim() === '';
+      numberField.setError(t(isEmpty ? 'line.missingNumber' : 'errors:invalid_phone_number'));
     }
     if (phoneNumber === null || network === null) {
       return;
@@ -59,7 +47,7 @@ export function useLineForm(): LineForm {
     if (isChanged) {
       lineUpdate.mutate(
         { phone_e164: phoneNumber, network },
-        { onSuccess: onComplete, onError: showSaveError },
+        { onSuccess: onComplete, onError: numberField.showRequestError },
       );
     } else {
       onComplete();
@@ -67,13 +55,11 @@ export function useLineForm(): LineForm {
   }
 
   return {
-    numberText,
-    numberError,
+    numberFieldProps: numberField.props,
     network,
     networkError: isSubmitted && network === null ? t('line.missingNetwork') : null,
     isChanged,
     isSaving: lineUpdate.isPending,
-    changeNumberText,
     changeNetwork: setNetwork,
     submitLine,
   };

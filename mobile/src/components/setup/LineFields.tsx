@@ -21,12 +21,7 @@ export function LineFields({ form }: { form: LineForm }) {
 
   return (
     <>
-      <PhoneNumberField
-        label={t('line.number')}
-        value={form.numberText}
-        error={form.numberError}
-        onChangeText={form.changeNumberText}
-      />
+      <PhoneNumberField {...form.numberFieldProps} label={t('line.number')} />
       <SectionTitle title={t('line.network')} />
       <View role="radiogroup" aria-label={t('line.network')} style={styles.networks}>
         {NETWORKS.map((network) => (

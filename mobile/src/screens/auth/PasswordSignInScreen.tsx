@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
 
@@ -9,6 +9,7 @@ import { Button, Screen, ScreenHeader, Text } from '../../components/ui';
 import { useSignInWithPassword } from '../../hooks/auth';
 import { useCodeSignInStart } from '../../hooks/useCodeSignInStart';
 import { useEmailInput } from '../../hooks/useEmailInput';
+import { useFormField } from '../../hooks/useFormField';
 import type { ScreenProps } from '../../navigation/types';
 import { createThemedStyles } from '../../theme';
 import { getErrorMessage } from '../../utils/errorMessage';
@@ -21,21 +22,16 @@ export function PasswordSignInScreen({ navigation, route }: ScreenProps<'Passwor
   const { sendCode, isSendingCode } = useCodeSignInStart(emailInput);
   const signIn = useSignInWithPassword();
   const passwordInputRef = useRef<TextInput>(null);
-  const [password, setPassword] = useState('');
-  const [passwordError, setPasswordError] = useState<string | null>(null);
-
-  function changePassword(newPassword: string) {
-    setPassword(newPassword);
-    setPasswordError(null);
-  }
+  const passwordField = useFormField();
 
   function submitCredentials() {
     const email = emailInput.validateEmail();
-    setPasswordError(password === '' ? t('password.missing') : null);
+    const password = passwordField.text;
+    passwordField.setError(password === '' ? t('password.missing') : null);
     if (email !== null && password !== '' && !signIn.isPending) {
       signIn.mutate(
         { email, password },
-        { onError: (error) => setPasswordError(getErrorMessage(error)) },
+        { onError: (error) => passwordField.setError(getErrorMessage(error)) },
       );
     }
   }
@@ -54,11 +50,9 @@ export function PasswordSignInScreen({ navigation, route }: ScreenProps<'Passwor
         onSubmitEditing={() => passwordInputRef.current?.focus()}
       />
       <PasswordField
+        {...passwordField.props}
         ref={passwordInputRef}
         label={t('password.label')}
-        value={password}
-        onChangeText={changePassword}
-        error={passwordError}
         autoFocus={emailText !== ''}
         autoComplete="current-password"
         enterKeyHint="go"
