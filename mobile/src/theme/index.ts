@@ -1,7 +1,6 @@
 export { tones, type ColorName, type Tone } from './colors';
 export { createThemedStyles } from './createThemedStyles';
 export { ThemeProvider, useTheme, type ThemePreference } from './ThemeProvider';
-export type { Theme } from './themes';
 export {
   fontWeights,
   gradientStops,

@@ -5,11 +5,10 @@ import { EmptyState } from './EmptyState';
 interface ErrorStateProps {
   onRetry: () => void;
   title?: string;
-  description?: string;
-  retrying?: boolean;
+  description: string;
 }
 
-export function ErrorState({ onRetry, title, description, retrying }: ErrorStateProps) {
+export function ErrorState({ onRetry, title, description }: ErrorStateProps) {
   const { t } = useTranslation('ui');
 
   return (
@@ -17,8 +16,8 @@ export function ErrorState({ onRetry, title, description, retrying }: ErrorState
       icon="cloud-alert-outline"
       tone="danger"
       title={title ?? t('loadError.title')}
-      description={description ?? t('loadError.description')}
-      action={{ label: t('retry'), onPress: onRetry, loading: retrying }}
+      description={description}
+      action={{ label: t('retry'), onPress: onRetry }}
     />
   );
 }

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { MIN_TOUCH_TARGET, type ColorName, type TextVariant } from '../../theme';
+import { MIN_TOUCH_TARGET, type TextVariant } from '../../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -10,21 +10,18 @@ interface TextLinkProps {
   /** `link` when the target is outside the app. */
   role?: 'link' | 'button';
   variant?: TextVariant;
-  color?: ColorName;
   disabled?: boolean;
-  'aria-label'?: string;
 }
 
 export function TextLink({
   label,
   role = 'link',
   variant = 'bodySmall',
-  color = 'primary',
   ...touchableProps
 }: TextLinkProps) {
   return (
     <Touchable role={role} style={styles.link} {...touchableProps}>
-      <Text variant={variant} weight="semibold" color={color} align="center">
+      <Text variant={variant} weight="semibold" color="primary" align="center">
         {label}
       </Text>
     </Touchable>

@@ -7,7 +7,6 @@ const BUTTON_VARIANTS = {
   plain: { foreground: 'primary', background: null },
   danger: { foreground: 'onPrimary', background: 'danger' },
   dangerTinted: { foreground: 'danger', background: 'dangerTint' },
-  dangerPlain: { foreground: 'danger', background: null },
   onGradient: { foreground: 'gradientPrimary', background: 'onGradient' },
 } as const satisfies Record<string, { foreground: ColorName; background: ColorName | null }>;
 
