@@ -28,8 +28,8 @@ interface RenderOptions extends FakeSettings {
   route?: Route;
 }
 
-// React Navigation and FlashList set state from their own timers, which a test cannot wrap in
-// `act`. This turns off React's warning for such updates; `act` itself still works.
+// TanStack Query, React Navigation and FlashList set state from their own timers, which a test
+// cannot wrap in `act`. This turns off React's warning for such updates; `act` itself still works.
 beforeEach(() => {
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
 });
