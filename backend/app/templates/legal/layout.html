@@ -10,7 +10,7 @@
     <header>
       <p class="brand">
         <svg width="24" height="24" viewBox="0 0 24 24" aria-hidden="true">
-          <path d="M3 10v4M7.5 6v12M12 3v18M16.5 7v10M21 10v4" stroke="currentColor" stroke-width="2.5" stroke-linecap="round" />
+          <path d="M6 16a4 4 0 1 1 0-8a4 4 0 1 1 0 8h12a4 4 0 1 0 0-8a4 4 0 1 0 0 8" fill="none" stroke="currentColor" stroke-width="2" />
         </svg>
         Rispondo
       </p>

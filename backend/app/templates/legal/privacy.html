@@ -26,7 +26,7 @@
       </li>
       <li>
         <strong>Dati tecnici:</strong> indirizzo IP, modello del telefono, identificativo per le
-        notifiche e rapporti sugli arresti dell’app.
+        notifiche e rapporti sugli errori dell’app.
       </li>
     </ul>
     <p>
@@ -49,7 +49,7 @@
     <p>
       L’audio è conservato in forma cifrata e viene trascritto sui nostri server. Ci affidiamo a
       fornitori di telefonia, hosting ed e-mail, e ad Apple e Google per acquisti, notifiche e
-      rapporti sugli arresti. Le notifiche indicano chi ha chiamato, mai il testo del messaggio.
+      rapporti sugli errori. Le notifiche indicano chi ha chiamato, mai il testo del messaggio.
     </p>
     <p>
       Apple e Google possono trattare dati fuori dall’Unione europea, in base a decisioni di

@@ -8,7 +8,7 @@
     <h2>Il servizio</h2>
     <p>
       Rispondo, offerto da {{ operator_name }}, risponde alle chiamate che inoltri al tuo numero
-      di servizio, registra e trascrive i messaggi e rifiuta i numeri che blocchi.
+      di servizio, registra e trascrive i messaggi e respinge i numeri che blocchi.
     </p>
     <p>
       Per usarlo devi essere maggiorenne e avere uno smartphone con una linea mobile a tua

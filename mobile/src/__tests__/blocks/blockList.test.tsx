@@ -96,7 +96,7 @@ test('an unblocked number leaves the list', async () => {
 test('a failed load can be retried', async () => {
   server.fail('GET /blocks', 500, 'internal_error');
   await renderApp({ route });
-  await screen.findByText('Non riesco a caricare');
+  await screen.findByText('Non riesco a caricare i dati');
 
   server.respond('GET /blocks', buildPage([buildBlockEntry()]));
   await pressButton('Riprova');

@@ -37,7 +37,7 @@ test('every rule is off by default', async () => {
 test('the rules say who always passes', async () => {
   await renderApp({ route });
 
-  expect(await screen.findByText(/in un tuo gruppo o ha un saluto tutto suo/)).toBeOnTheScreen();
+  expect(await screen.findByText(/in un tuo gruppo o ha un saluto personale/)).toBeOnTheScreen();
 });
 
 test.each([
@@ -112,7 +112,7 @@ test('a typed prefix appears in the list', async () => {
 
 test.each([
   ['invalid_prefix', 422, /non è valido/],
-  ['duplicate_prefix', 409, /Blocco già questo prefisso/],
+  ['duplicate_prefix', 409, /Questo prefisso è già bloccato/],
 ] as const)('%s is shown beside the prefix field', async (code, status, expectedError) => {
   server.fail('POST /blocked-prefixes', status, code);
   await renderApp({ route });

@@ -59,7 +59,11 @@ test('the group list requests the permission', async () => {
 
   await pressButton(/Rubrica del telefono/);
 
-  expect(await screen.findByText('La uso per dirti chi ha chiamato.')).toBeOnTheScreen();
+  expect(
+    await screen.findByText(
+      'La uso per dirti chi ha chiamato. Nei gruppi salvo nome e numero di chi scegli.',
+    ),
+  ).toBeOnTheScreen();
 });
 
 test('an open picker hides the contacts when the permission is revoked', async () => {

@@ -159,5 +159,5 @@ test('explains a microphone that does not start', async () => {
 
   await pressButton('Inizia a registrare');
 
-  expect(await screen.findByText(/Il microfono è occupato/)).toBeVisible();
+  expect(await screen.findByText(/Non riesco a usare il microfono/)).toBeVisible();
 });

@@ -54,7 +54,7 @@ test('the caller is added to a group created from the sheet', async () => {
 test('a caller who already has a group greeting gets the priority notice', async () => {
   await openSheet([family]);
 
-  expect(await screen.findByText(/sente quello che hai creato per primo/)).toBeOnTheScreen();
+  expect(await screen.findByText(/sente il saluto creato per primo/)).toBeOnTheScreen();
 });
 
 test('the sheet says that a blocked caller stays blocked', async () => {

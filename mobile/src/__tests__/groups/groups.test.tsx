@@ -95,7 +95,7 @@ test('deleting a group with a greeting warns that the greeting is deleted too', 
 test('deleting a group without a greeting has no greeting warning', async () => {
   await pressMenuAction(buildGroup(), 'Elimina il gruppo');
 
-  expect(screen.getByText('Vuoi eliminare «Famiglia»?')).toBeOnTheScreen();
+  expect(screen.getByText('Elimino «Famiglia»?')).toBeOnTheScreen();
   expect(screen.queryByText(/saluto/)).not.toBeOnTheScreen();
 });
 

@@ -108,7 +108,7 @@ test.each([
 test('the group explains that the older of two group greetings plays', async () => {
   await renderMemberWithGreetings([buildGroupRule(friends), buildGroupRule(family)]);
 
-  expect(screen.getByText(/sente quello che hai creato per primo/)).toBeOnTheScreen();
+  expect(screen.getByText(/sente il saluto creato per primo/)).toBeOnTheScreen();
 });
 
 test('a member with only the greeting of its group has no notice', async () => {

@@ -52,7 +52,7 @@ describe('forwarding deactivation', () => {
 
     await pressButton('Disattiva inoltro');
 
-    expect(screen.getByText('Fallo prima di rimuovere l’app')).toBeOnTheScreen();
+    expect(screen.getByText('Disattivalo prima di rimuovere l’app')).toBeOnTheScreen();
   });
 
   test('the dialler opens with ##004#, even offline and with an expired plan', async () => {
