@@ -1,15 +1,16 @@
 import { View } from 'react-native';
 
 import { createThemedStyles } from '../../theme';
-import { Card, Skeleton, SkeletonGroup } from '../ui';
+import { Card, Skeleton, SkeletonGroup, useIsShortScreen } from '../ui';
 
 export function MessageSkeleton() {
   const styles = useStyles();
+  const isShortScreen = useIsShortScreen();
 
   return (
     <SkeletonGroup>
       <View style={[styles.section, styles.centered]}>
-        <Skeleton width={72} height={72} radius={23} />
+        {!isShortScreen && <Skeleton width={72} height={72} radius={23} />}
         <Skeleton width={160} height={22} />
         <Skeleton width={210} />
       </View>

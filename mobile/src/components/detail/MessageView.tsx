@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createMessageSource } from '../../api/audioSources';
 import type { MessageDetail } from '../../api/messages';
@@ -34,6 +35,7 @@ export function MessageView({ message, updatedAt }: MessageViewProps) {
   const { t } = useTranslation('detail');
   const styles = useStyles();
   const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
   const isShortScreen = useIsShortScreen();
   const { isActive } = useRights();
   const { dial } = useDialler();
@@ -69,12 +71,14 @@ export function MessageView({ message, updatedAt }: MessageViewProps) {
     />
   );
   const actions = isActive && <MessageActions message={message} />;
-  const footer = (
+  const footerActions = !isShortScreen && actions;
+  const callBackButton = number !== null && isDialableNumber(number) && (
+    <Button icon="phone" label={t('actions.callBack')} onPress={() => dial(number)} />
+  );
+  const footer = (footerActions || callBackButton) && (
     <>
-      {!isShortScreen && actions}
-      {number !== null && isDialableNumber(number) && (
-        <Button icon="phone" label={t('actions.callBack')} onPress={() => dial(number)} />
-      )}
+      {footerActions}
+      {callBackButton}
     </>
   );
 
@@ -83,6 +87,7 @@ export function MessageView({ message, updatedAt }: MessageViewProps) {
       <View ref={scroll.viewportRef} collapsable={false} style={styles.viewport}>
         <ScrollView
           ref={scroll.scrollViewRef}
+          contentContainerStyle={!footer && { paddingBottom: insets.bottom }}
           stickyHeaderIndices={[PLAYER_CHILD_INDEX]}
           scrollEventThrottle={16}
           onScroll={handleScroll}
@@ -96,7 +101,10 @@ export function MessageView({ message, updatedAt }: MessageViewProps) {
             <OfflineBanner updatedAt={updatedAt} />
             <ExpiredBanner message={t('expired')} />
           </View>
-          <View onLayout={scroll.handlePlayerLayout} style={styles.player}>
+          <View
+            onLayout={scroll.handlePlayerLayout}
+            style={[styles.player, hasHeaderTitle && styles.stickyPlayer]}
+          >
             <PlayerCard message={message} playback={playback} />
           </View>
           <View style={[styles.section, styles.transcriptSection]}>
@@ -124,4 +132,6 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     borderBottomRightRadius: radii.card,
     backgroundColor: colors.background,
   },
+  // A shadow separates the player from the transcript without the layout shift of a border.
+  stickyPlayer: { boxShadow: `0 2px 0 ${colors.border}` },
 }));

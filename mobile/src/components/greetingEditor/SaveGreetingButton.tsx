@@ -8,7 +8,7 @@ import { useSaveGreeting } from '../../hooks/greetings';
 import { useServices } from '../../services/context';
 import { createThemedStyles } from '../../theme';
 import { getErrorMessage } from '../../utils/errorMessage';
-import { Button, FieldError, showToast } from '../ui';
+import { Button, FieldError, Icon, showToast } from '../ui';
 
 interface SaveGreetingButtonProps {
   target: GreetingTarget;
@@ -50,7 +50,10 @@ export function SaveGreetingButton({ target, draft, onSaved }: SaveGreetingButto
     <>
       {error && (
         <View style={styles.error}>
-          <FieldError message={getErrorMessage(error)} align="center" />
+          <Icon name="alert-circle-outline" size={20} color="danger" />
+          <View style={styles.errorMessage}>
+            <FieldError message={getErrorMessage(error)} />
+          </View>
         </View>
       )}
       <Button
@@ -65,9 +68,13 @@ export function SaveGreetingButton({ target, draft, onSaved }: SaveGreetingButto
 
 const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   error: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
     marginBottom: spacing.xs,
     padding: spacing.md,
     borderRadius: radii.control,
     backgroundColor: colors.dangerTint,
   },
+  errorMessage: { flex: 1 },
 }));

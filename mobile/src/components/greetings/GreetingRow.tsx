@@ -31,8 +31,7 @@ export function GreetingRow({
   const rowTitle = title ?? presentation.title;
   const details = [
     presentation.detail,
-    t(`sources.${greeting.source}`),
-    formatDuration(greeting.duration_s),
+    `${t(`sources.${greeting.source}`)}\u00a0·\u00a0${formatDuration(greeting.duration_s)}`,
   ];
 
   return (

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../store/connection';
 import { useTheme } from '../../theme';
 import { TimeoutError } from '../../utils/timeout';
-import { EmptyState, Skeleton, SkeletonGroup, type IconName } from '../ui';
+import { EmptyState, Skeleton, SkeletonGroup, useIsShortScreen, type IconName } from '../ui';
 
 const PLAN_COUNT = 3;
 const FAILURE_ICONS = {
@@ -18,11 +18,12 @@ export function PlansFallback({ query }: { query: UseQueryResult }) {
   const { t } = useTranslation(['paywall', 'common']);
   const { radii } = useTheme();
   const isOnline = useIsOnline();
+  const isShortScreen = useIsShortScreen();
 
   if (query.error === null) {
     return (
       <SkeletonGroup>
-        <Skeleton height={160} radius={radii.sheet} />
+        {!isShortScreen && <Skeleton height={160} radius={radii.sheet} />}
         {Array.from({ length: PLAN_COUNT }, (_, index) => (
           <Skeleton key={index} height={66} radius={radii.card} />
         ))}
