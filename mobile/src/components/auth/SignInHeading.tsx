@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '../../theme';
-import { IconTile, Text, type IconName } from '../ui';
+import { IconTile, Text, useIsShortScreen, type IconName } from '../ui';
 
 /** On a shorter screen the icon would push the form under the keyboard. */
 const MIN_SCREEN_HEIGHT_FOR_ICON = 800;
@@ -17,7 +16,7 @@ interface SignInHeadingProps {
 
 export function SignInHeading({ icon, title, children }: SignInHeadingProps) {
   const styles = useStyles();
-  const showsIcon = useSafeAreaFrame().height >= MIN_SCREEN_HEIGHT_FOR_ICON;
+  const showsIcon = !useIsShortScreen(MIN_SCREEN_HEIGHT_FOR_ICON);
 
   return (
     <View style={styles.heading}>

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '../../theme';
-import { GradientCard, Icon, IconTile, ListItem, RowGroup, Text } from '../ui';
+import { GradientCard, Icon, IconTile, ListItem, RowGroup, Text, useIsShortScreen } from '../ui';
 
 /** A shorter screen has no room for the logo and the descriptions above the form. */
 const MIN_TALL_SCREEN_HEIGHT = 740;
@@ -19,7 +19,7 @@ export function WelcomeHero({ showsBenefits }: { showsBenefits: boolean }) {
   const { t } = useTranslation(['auth', 'common']);
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isTallScreen = useSafeAreaFrame().height >= MIN_TALL_SCREEN_HEIGHT;
+  const isTallScreen = !useIsShortScreen(MIN_TALL_SCREEN_HEIGHT);
 
   return (
     <View style={styles.hero}>

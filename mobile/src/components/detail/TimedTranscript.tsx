@@ -1,11 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type HostInstance } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type HostInstance } from 'react-native';
 
 import { useDialler } from '../../hooks/useDialler';
 import { usePlaybackState } from '../../hooks/usePlayback';
 import type { Playback, PlaybackState } from '../../store/playback';
 import { formatPhoneNumber } from '../../utils/phoneNumber';
+import { MAX_FONT_SCALE } from '../ui';
 import { TranscriptWord, type Word, type WordPhase } from './TranscriptWord';
+
+/** The distance between two words at the default text size. */
+const SPACE_WIDTH = 5;
 
 interface TimedTranscriptProps {
   words: Word[];
@@ -34,6 +38,9 @@ export function TimedTranscript({ words, playback, onCurrentWordChange }: TimedT
   const { dial } = useDialler();
   const currentIndex = usePlaybackState(playback, (state) => findCurrentIndex(words, state));
   const spokenNumbers = new Set(words.flatMap((word) => word.phone_number ?? []));
+  // The words' padding does not scale with the text, so the gap adds the difference.
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const columnGap = SPACE_WIDTH * Math.max(fontScale - 1, 0);
 
   return (
     <View
@@ -45,7 +52,7 @@ export function TimedTranscript({ words, playback, onCurrentWordChange }: TimedT
         label: t('transcript.call', { number: formatPhoneNumber(number) }),
       }))}
       onAccessibilityAction={({ nativeEvent }) => dial(nativeEvent.actionName)}
-      style={styles.words}
+      style={[styles.words, { columnGap }]}
     >
       {words.map((word, index) => (
         <TranscriptWord

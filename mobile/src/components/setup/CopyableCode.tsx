@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { useServices } from '../../services/context';
 import { createThemedStyles } from '../../theme';
-import { IconButton, showToast, Text, useIsShortScreen } from '../ui';
+import { COMPACT_MAX_FONT_SCALE, IconButton, showToast, Text, useIsShortScreen } from '../ui';
 
 export function CopyableCode({ code }: { code: string }) {
   const { t } = useTranslation('setup');
@@ -18,7 +18,12 @@ export function CopyableCode({ code }: { code: string }) {
 
   return (
     <View style={styles.container}>
-      <Text selectable variant="code" style={[styles.code, isCompact && styles.compactCode]}>
+      <Text
+        selectable
+        variant="code"
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        style={[styles.code, isCompact && styles.compactCode]}
+      >
         {code}
       </Text>
       <IconButton

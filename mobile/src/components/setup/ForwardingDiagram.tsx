@@ -4,9 +4,14 @@ import { View } from 'react-native';
 import { useMe } from '../../hooks/me';
 import { createThemedStyles } from '../../theme';
 import { formatPhoneNumber } from '../../utils/phoneNumber';
-import { GradientCard, Icon, Text, type IconName } from '../ui';
+import { COMPACT_MAX_FONT_SCALE, GradientCard, Icon, Text, type IconName } from '../ui';
 
 const TILE_SIZE = 52;
+const ENDPOINT_TEXT_PROPS = {
+  color: 'onGradient',
+  align: 'center',
+  maxFontSizeMultiplier: COMPACT_MAX_FONT_SCALE,
+} as const;
 
 interface EndpointProps {
   icon: IconName;
@@ -22,11 +27,11 @@ function Endpoint({ icon, label, number }: EndpointProps) {
       <View style={styles.tile}>
         <Icon name={icon} size={28} color="onGradient" />
       </View>
-      <Text variant="caption" color="onGradient" align="center">
+      <Text variant="caption" {...ENDPOINT_TEXT_PROPS}>
         {label}
       </Text>
       {number !== null && (
-        <Text variant="bodySmall" weight="bold" color="onGradient" align="center">
+        <Text variant="bodySmall" weight="bold" {...ENDPOINT_TEXT_PROPS}>
           {formatPhoneNumber(number)}
         </Text>
       )}

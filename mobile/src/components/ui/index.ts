@@ -37,7 +37,7 @@ export { Spinner } from './Spinner';
 export { StepIndicator } from './StepIndicator';
 export { SwipeableRow } from './SwipeableRow';
 export { SwitchRow } from './SwitchRow';
-export { COMPACT_MAX_FONT_SCALE, Text } from './Text';
+export { COMPACT_MAX_FONT_SCALE, MAX_FONT_SCALE, Text } from './Text';
 export { TextField } from './TextField';
 export { TextLink } from './TextLink';
 export { ToastHost } from './ToastHost';

@@ -1,8 +1,14 @@
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
-const SHORT_SCREEN_HEIGHT = 700;
+const DEFAULT_REQUIRED_HEIGHT = 700;
 
-/** Whether large illustrations should shrink to leave room for the screen's main action. */
-export function useIsShortScreen(): boolean {
-  return useSafeAreaFrame().height < SHORT_SCREEN_HEIGHT;
+/**
+ * Whether a screen should use its compact layout to leave room for its main action.
+ * `requiredHeight` is what the full layout needs at the default text size.
+ */
+export function useIsShortScreen(requiredHeight = DEFAULT_REQUIRED_HEIGHT): boolean {
+  const { fontScale } = useWindowDimensions();
+  // Text smaller than the default frees no room, because controls keep their minimum size.
+  return useSafeAreaFrame().height < requiredHeight * Math.max(fontScale, 1);
 }
