@@ -8,9 +8,8 @@ import { useLiveUpdates } from '../hooks/useLiveUpdates';
 import { usePurchaseRecovery } from '../hooks/usePurchaseRecovery';
 import { useServerRecovery } from '../hooks/useServerRecovery';
 import { AccountLoadingScreen } from '../screens/auth/AccountLoadingScreen';
+import { callerRuleScreens } from './callerRuleScreens';
 import { messagesScreens } from './messagesScreens';
-import { peopleScreens } from './peopleScreens';
-import { playerScreens } from './playerScreens';
 import { RootStack } from './RootStack';
 import { settingsScreens } from './settingsScreens';
 import { setupScreens, wizardScreens } from './setupScreens';
@@ -31,8 +30,7 @@ function AccountStack() {
         <>
           <Stack.Screen name="Tabs" component={TabNavigator} />
           {messagesScreens}
-          {playerScreens}
-          {peopleScreens}
+          {callerRuleScreens}
           {setupScreens}
         </>
       )}

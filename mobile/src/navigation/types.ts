@@ -2,9 +2,8 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { AuthParamList } from './AuthNavigator';
+import type { CallerRuleParamList } from './callerRuleScreens';
 import type { MessagesParamList } from './messagesScreens';
-import type { PeopleParamList } from './peopleScreens';
-import type { PlayerParamList } from './playerScreens';
 import type { SettingsParamList } from './settingsScreens';
 import type { SetupParamList } from './setupScreens';
 
@@ -18,9 +17,8 @@ export type TabParamList = {
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 } & AuthParamList &
+  CallerRuleParamList &
   MessagesParamList &
-  PeopleParamList &
-  PlayerParamList &
   SettingsParamList &
   SetupParamList;
 

@@ -1,11 +1,14 @@
+import type { GreetingTarget } from '../api/greetings';
 import { BlockListScreen } from '../screens/blocks/BlockListScreen';
 import { CountryPickerScreen } from '../screens/blocks/CountryPickerScreen';
 import { ContactPickerScreen } from '../screens/contacts/ContactPickerScreen';
+import { GreetingEditorScreen } from '../screens/greetings/GreetingEditorScreen';
 import { GroupDetailScreen } from '../screens/groups/GroupDetailScreen';
 import { GroupsScreen } from '../screens/groups/GroupsScreen';
 import { Stack } from './Stack';
 
-export type PeopleParamList = {
+export type CallerRuleParamList = {
+  GreetingEditor: GreetingTarget;
   Groups: undefined;
   GroupDetail: { groupId: string };
   ContactPicker: { purpose: 'group'; groupId: string } | { purpose: 'block' | 'greeting' };
@@ -13,8 +16,10 @@ export type PeopleParamList = {
   CountryPicker: undefined;
 };
 
-export const peopleScreens = (
+/** The screens that decide who hears which greeting, and who is rejected. */
+export const callerRuleScreens = (
   <>
+    <Stack.Screen name="GreetingEditor" component={GreetingEditorScreen} />
     <Stack.Screen name="Groups" component={GroupsScreen} />
     <Stack.Screen name="GroupDetail" component={GroupDetailScreen} />
     <Stack.Screen name="ContactPicker" component={ContactPickerScreen} />
