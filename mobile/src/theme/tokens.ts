@@ -44,9 +44,11 @@ export const typography = {
   },
 } as const satisfies Record<string, TextStyle>;
 
+export const brandColor = '#7C3AED';
+
 export const gradientStops = [
   { offset: 0, color: '#5B21B6' },
-  { offset: 0.55, color: '#7C3AED' },
+  { offset: 0.55, color: brandColor },
   { offset: 1, color: '#B428C8' },
 ] as const;
 

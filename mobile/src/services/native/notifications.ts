@@ -1,12 +1,12 @@
 import notifee, { AndroidImportance, type Event, EventType } from '@notifee/react-native';
 
 import { i18n } from '../../i18n';
+import { brandColor } from '../../theme/tokens';
 import { findContactName } from './addressBook';
 import { createPermissions } from './permissions';
 import type { PushPayload } from './pushPayload';
 
 const SMALL_ICON_RESOURCE = 'ic_notification';
-const ACCENT_COLOR = '#7C3AED';
 
 /** Each push kind has the Android channel of the same id. */
 const CHANNELS: { id: PushPayload['kind']; importance: AndroidImportance }[] = [
@@ -49,7 +49,7 @@ export async function displayNotification(payload: PushPayload): Promise<void> {
     android: {
       channelId: payload.kind,
       smallIcon: SMALL_ICON_RESOURCE,
-      color: ACCENT_COLOR,
+      color: brandColor,
       showTimestamp: true,
       // Android 7 has no channels and takes the sound from the notification.
       sound: 'default',
