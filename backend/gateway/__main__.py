@@ -1,6 +1,7 @@
 """Entry point: `python -m gateway`."""
 
 import asyncio
+import gc
 
 from app.core.logging import configure_logging
 from app.core.settings import load_settings
@@ -8,4 +9,6 @@ from gateway.server import run_gateway
 from gateway.settings import GatewaySettings
 
 configure_logging()
+# A full collection would otherwise scan every imported object while calls wait for audio.
+gc.freeze()
 asyncio.run(run_gateway(load_settings(GatewaySettings)))

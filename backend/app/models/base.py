@@ -2,11 +2,25 @@
 
 import enum
 import uuid
+from collections.abc import Iterable
 from datetime import datetime
 from typing import Annotated
 
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import CheckConstraint, DateTime, Enum, ForeignKey, MetaData, String, Text
+from sqlalchemy import (
+    ARRAY,
+    CheckConstraint,
+    ColumnElement,
+    DateTime,
+    Enum,
+    ForeignKey,
+    MetaData,
+    SQLColumnExpression,
+    String,
+    Text,
+    any_,
+    literal,
+)
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column, registry
 
 from app.core.phone_numbers import E164_PATTERN
@@ -49,6 +63,13 @@ class OwnedRow(Base):
 
 def create_e164_constraint(column_name: str) -> CheckConstraint:
     return CheckConstraint(f"{column_name} ~ '{E164_PATTERN}'", name=f"{column_name}_format")
+
+
+def is_any_of(
+    column: SQLColumnExpression[str | None], values: Iterable[str]
+) -> ColumnElement[bool]:
+    """Like `in_`, but with one array parameter, which is faster for hundreds of values."""
+    return column == any_(literal(list(values), ARRAY(Text)))
 
 
 db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})

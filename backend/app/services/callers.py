@@ -9,6 +9,7 @@ from sqlalchemy import select
 
 from app.core.phone_numbers import get_country_name
 from app.models import Call, Group, GroupMember, db
+from app.models.base import is_any_of
 from app.services.context import get_settings
 
 
@@ -53,7 +54,7 @@ def load_labels(user_id: UUID, numbers: Collection[str]) -> dict[str, str]:
         .join(Group)
         .where(
             Group.user_id == user_id,
-            GroupMember.number_e164.in_(numbers),
+            is_any_of(GroupMember.number_e164, numbers),
             GroupMember.label.is_not(None),
         )
         # For a number in several groups, the newest label overwrites the others.

@@ -8,6 +8,7 @@ from sqlalchemy import ColumnElement, func, or_, select
 from app.core.caller_identity import CallerIdentity
 from app.core.enums import GreetingKind
 from app.models import Greeting, GroupMember, db
+from app.models.base import is_any_of
 
 KIND_PRECEDENCE = (
     GreetingKind.CALLER,
@@ -37,13 +38,13 @@ def select_greeting(user_id: UUID, caller: CallerIdentity) -> Greeting | None:
 
 def load_number_greetings(user_id: UUID, numbers: Sequence[str]) -> dict[str, list[Greeting]]:
     """Map each of `numbers` that has caller or group greetings to them, in order of precedence."""
-    is_member = GroupMember.number_e164.in_(numbers)
+    is_member = is_any_of(GroupMember.number_e164, numbers)
     rows = db.session.execute(
         select(func.coalesce(GroupMember.number_e164, Greeting.target_number), Greeting)
         .select_from(Greeting)
         .outerjoin(GroupMember, (GroupMember.group_id == Greeting.target_group_id) & is_member)
         .where(is_in_service(user_id))
-        .where(or_(GroupMember.id.is_not(None), Greeting.target_number.in_(numbers)))
+        .where(or_(GroupMember.id.is_not(None), is_any_of(Greeting.target_number, numbers)))
     )
     matches: dict[str, list[Greeting]] = {}
     for number, greeting in rows:

@@ -7,11 +7,11 @@ from dataclasses import dataclass
 from functools import reduce
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Text, any_, false, func, literal, select
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import ColumnElement, false, func, select
 
 from app.core.phone_numbers import format_phone_number, normalize_phone_number, remove_separators
 from app.models import Call, Message, db
+from app.models.base import is_any_of
 from app.models.message import LITERAL_SEARCH_CONFIG, STEMMED_SEARCH_CONFIG
 from app.services.context import get_settings
 
@@ -51,8 +51,7 @@ def build_search_condition(
     if fragment := _parse_number_fragment(query):
         numbers = [*numbers, *list_caller_numbers(user_id, fragment)]
     if numbers:
-        is_listed = Message.identified_number == any_(literal(list(numbers), ARRAY(Text)))
-        condition |= _restrict_to_visible(is_listed)
+        condition |= _restrict_to_visible(is_any_of(Message.identified_number, numbers))
     return condition
 
 
