@@ -15,7 +15,7 @@ from app.services.greeting_selection import select_greeting
 from app.services.prompts import SystemPrompt
 from app.services.screening import screen_call
 from app.services.service_numbers import extend_quarantine
-from app.services.transactions import commit_changes, lock_profile
+from app.services.transactions import commit_changes
 from app.services.usage import has_message_slot
 
 
@@ -88,7 +88,7 @@ def _lock_called_profile(called_number: str) -> Profile | None:
     if user_id is None:
         extend_quarantine(service_number)
         return None
-    return lock_profile(user_id)
+    return db.session.get_one(Profile, user_id)
 
 
 def _identify_caller(inbound_call: InboundCall) -> CallerIdentity:
