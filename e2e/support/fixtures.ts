@@ -17,8 +17,8 @@ export const test = baseTest.extend<Fixtures>({
     await server.setTranscriptionFails(false);
   },
   app: async ({ page, server }, runTest) => {
-    const uncaughtErrors: Error[] = [];
-    page.on('pageerror', (error) => uncaughtErrors.push(error));
+    const uncaughtErrors: string[] = [];
+    page.on('pageerror', (error) => uncaughtErrors.push(String(error.stack)));
     await runTest(new PreviewApp(page, server));
     expect(uncaughtErrors).toEqual([]);
   },

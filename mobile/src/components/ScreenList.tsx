@@ -4,6 +4,7 @@ import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ListCell } from './ListCell';
 import { Button, Spinner, useRefreshControl, useScreenPadding } from './ui';
 
 type Pagination = Pick<UseInfiniteQueryResult, 'hasNextPage' | 'isFetching'> & {
@@ -31,7 +32,10 @@ function NextPageFooter({ pagination }: { pagination: Pagination }) {
   );
 }
 
-/** The virtualized content of a `Screen`, with its padding, pull to refresh and pagination. */
+/**
+ * The virtualized content of a `Screen`, with its padding, pull to refresh and pagination.
+ * FlashList changes its layouts while it renders, so `data` must not come from a deferred value.
+ */
 export function ScreenList<Item>({
   pagination,
   onRefresh,
@@ -50,6 +54,7 @@ export function ScreenList<Item>({
 
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       ListFooterComponent={
         pagination?.hasNextPage ? <NextPageFooter pagination={pagination} /> : ListFooterComponent
       }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAddressBook } from '../../hooks/contacts';
@@ -61,7 +61,6 @@ export function ContactPicker({ title, selection, footer }: ContactPickerProps) 
   const navigation = useNavigation();
   const contacts = useAddressBook().data?.contacts;
   const [searchText, setSearchText] = useState('');
-  const deferredSearchText = useDeferredValue(searchText);
 
   if (!contacts?.length) {
     return (
@@ -82,7 +81,7 @@ export function ContactPicker({ title, selection, footer }: ContactPickerProps) 
     >
       <ContactList
         contacts={contacts}
-        searchText={deferredSearchText}
+        searchText={searchText}
         selection={selection}
         onClearSearch={() => setSearchText('')}
       />
