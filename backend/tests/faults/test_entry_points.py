@@ -1,6 +1,10 @@
 """The production entry points without a fault. `api` and `telephony` are two API processes."""
 
+import json
+from contextlib import closing
+
 import pytest
+import websocket
 
 from tests.faults.calls import (
     assert_delivered_once,
@@ -75,3 +79,15 @@ def test_logs_hold_no_personal_data_or_credential(stack, subscriber):
         stack.telephony_secret,
     ]
     assert [value for value in private_values if value in logs] == []
+
+
+def test_socket_connects_through_the_proxy(stack, subscriber):
+    url = stack.proxy.url.replace("https", "wss") + "/socket.io/?EIO=4&transport=websocket"
+    tls_options = {"ca_certs": str(stack.proxy.authority_path)}
+
+    with closing(websocket.create_connection(url, timeout=60, sslopt=tls_options)) as socket:
+        socket.recv()
+        # 40 is the type of Socket.IO's connect packet, in both directions.
+        socket.send("40" + json.dumps({"token": subscriber.token}))
+
+        assert socket.recv().startswith('40{"sid"')

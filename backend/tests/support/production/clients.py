@@ -36,7 +36,7 @@ class HttpClient:
 
 
 class AppClient(HttpClient):
-    """A phone with a new e-mail address. Its requests go through the proxy."""
+    """A phone with a new e-mail address. Its HTTP requests go through the proxy."""
 
     service_number: str
 
@@ -81,8 +81,9 @@ class AppClient(HttpClient):
         return [item["data"]["kind"] for item in messages if item["token"] == self._push_token]
 
     def connect_socket(self) -> None:
+        # This client reads and writes from two threads, which intermittently breaks a TLS socket.
         self.socket.connect(
-            self._base_url,
+            self._stack.realtime.url,
             auth={"token": self.token},
             transports=["websocket"],
             wait_timeout=REQUEST_TIMEOUT_S,
