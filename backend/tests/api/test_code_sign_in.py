@@ -4,7 +4,7 @@ from app.factory import create_app
 from app.models import SignInCode, db
 from app.services.sign_in_codes import delete_expired_codes
 from tests.support.clients import BearerClient, get_error
-from tests.support.ports import find_free_port
+from tests.support.ports import reserve_port
 
 EMAIL = "giulia@example.com"
 
@@ -104,7 +104,7 @@ def test_cleanup_deletes_only_expired_codes(app, request_code, clock, call_servi
 
 
 def test_code_that_cannot_be_stored_is_not_sent(settings, integrations):
-    settings.database_url = f"postgresql://127.0.0.1:{find_free_port()}/rispondo"
+    settings.database_url = f"postgresql://127.0.0.1:{reserve_port()}/rispondo"
     client = create_app(settings, integrations).test_client()
 
     response = client.post("/auth/code", json={"email": EMAIL})

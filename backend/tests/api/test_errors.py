@@ -2,7 +2,7 @@ import pytest
 
 from app.factory import create_app
 from tests.support.clients import get_error
-from tests.support.ports import find_free_port
+from tests.support.ports import reserve_port
 
 
 def test_error_envelope_names_the_field_and_the_request(client):
@@ -69,7 +69,7 @@ def test_health_succeeds_when_postgresql_answers(client):
 
 
 def test_health_fails_when_postgresql_is_unreachable(settings, integrations):
-    settings.database_url = f"postgresql://127.0.0.1:{find_free_port()}/rispondo"
+    settings.database_url = f"postgresql://127.0.0.1:{reserve_port()}/rispondo"
 
     response = create_app(settings, integrations).test_client().get("/health")
 

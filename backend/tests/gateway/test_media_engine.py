@@ -1,18 +1,17 @@
-import socket
 from contextlib import ExitStack, aclosing
 
 import pytest
 
 from gateway.media.engine import MediaEngine
 from gateway.network import TrunkNetworks
-from tests.support.ports import LOOPBACK_HOST, find_free_port
+from tests.support.ports import LOOPBACK_HOST, reserve_port
 
 pytestmark = pytest.mark.anyio
 
 
 @pytest.fixture
 async def media_engine():
-    ports = [find_free_port(socket.SOCK_DGRAM) for _ in range(2)]
+    ports = [reserve_port() for _ in range(2)]
     async with aclosing(MediaEngine(LOOPBACK_HOST, ports, TrunkNetworks([]))) as engine:
         yield engine
 

@@ -9,14 +9,14 @@ from typing import Any, Self
 from aiosmtpd.controller import Controller
 from aiosmtpd.smtp import SMTP, Envelope, Session
 
-from tests.support.ports import LOOPBACK_HOST, find_free_port
+from tests.support.ports import LOOPBACK_HOST, reserve_port
 
 
 class SmtpServer:
     """A context manager that listens on a free loopback port. `options` go to aiosmtpd."""
 
     def __init__(self, **options: Any) -> None:
-        self.port = find_free_port()
+        self.port = reserve_port()
         self.messages: list[EmailMessage] = []
         self._options = options
 

@@ -1,7 +1,6 @@
 """`python -m gateway` as a child process."""
 
 import json
-import socket
 import subprocess
 import sys
 from pathlib import Path
@@ -12,7 +11,7 @@ from prometheus_client.parser import text_string_to_metric_families
 
 from gateway.media.pcm import count_bytes
 from tests.support.polling import wait_until
-from tests.support.ports import LOOPBACK_HOST, find_free_port
+from tests.support.ports import LOOPBACK_HOST, reserve_port
 
 BACKEND_DIRECTORY = Path(__file__).parents[3]
 
@@ -26,10 +25,10 @@ class GatewayProcess:
     process: subprocess.Popen[bytes]
 
     def __init__(self, api_url: str, secret: str, directory: Path, **settings: object) -> None:
-        self.sip_port = find_free_port(socket.SOCK_DGRAM)
+        self.sip_port = reserve_port()
         self.spool_directory = directory / "spool"
         self.log_path = directory / f"gateway-{self.sip_port}.log"
-        metrics_port = find_free_port()
+        metrics_port = reserve_port()
         self.metrics_url = f"http://{LOOPBACK_HOST}:{metrics_port}/metrics"
         self._settings = {
             "API_URL": api_url,

@@ -13,7 +13,7 @@ from typing import Self
 
 from tests.support.gateway.scenario import AUDIO_FILE_NAME, CALLER_NUMBER, SERVICE_NUMBER
 from tests.support.polling import wait_until
-from tests.support.ports import LOOPBACK_HOST, find_free_port
+from tests.support.ports import LOOPBACK_HOST, reserve_port
 
 TIMEOUT_S = 150
 # Latin-1 lets a scenario send any byte.
@@ -49,7 +49,7 @@ class Sipp:
         calls_per_second: float = 20,
         host: str = LOOPBACK_HOST,
     ) -> None:
-        self.port = find_free_port(socket.SOCK_DGRAM)
+        self.port = reserve_port()
         self._host = host
         self._call_id_prefix = uuid.uuid4().hex
         self._temporary_directory = tempfile.TemporaryDirectory(prefix="sipp-")
@@ -68,7 +68,7 @@ class Sipp:
             *("-sf", "scenario.xml", "-nostdin", "-trace_msg", "-message_file", "messages.log"),
             *("-trace_err", "-error_file", "errors.log"),
             *("-bind_local", "-i", host, "-p", str(self.port), "-mi", host, "-ci", host),
-            *("-mp", str(find_free_port(socket.SOCK_DGRAM))),
+            *("-mp", str(reserve_port())),
             *("-inf", "called.csv", "-key", "caller", caller_number),
             *("-cid_str", f"{self._call_id_prefix}-%u"),
             *("-m", str(call_count), "-l", str(call_count), "-r", str(calls_per_second)),

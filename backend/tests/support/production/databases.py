@@ -11,7 +11,7 @@ import psycopg
 import redis
 
 from tests.support.polling import wait_until
-from tests.support.ports import LOOPBACK_HOST, find_free_port
+from tests.support.ports import LOOPBACK_HOST, reserve_port
 from tests.support.production.processes import ServerProcess, run_command
 from tests.support.production.release import get_service_command
 
@@ -30,7 +30,7 @@ class PostgresServer(ServerProcess):
             [binary_directory / "initdb", *initdb_options.split()], self._data_directory, user=user
         )
 
-        port = find_free_port()
+        port = reserve_port()
         self.url = f"postgresql://rispondo@{LOOPBACK_HOST}:{port}/postgres"
         options = f"-D . -h {LOOPBACK_HOST} -p {port} -c unix_socket_directories="
         super().__init__(
@@ -58,7 +58,7 @@ class PostgresServer(ServerProcess):
 
 class RedisServer(ServerProcess):
     def __init__(self, directory: Path) -> None:
-        port = find_free_port()
+        port = reserve_port()
         self.url = f"redis://{LOOPBACK_HOST}:{port}/0"
         super().__init__(
             [*get_service_command("redis"), "--bind", LOOPBACK_HOST, "--port", str(port)],

@@ -4,7 +4,7 @@ from pathlib import Path
 
 import trustme
 
-from tests.support.ports import LOOPBACK_HOST, find_free_port
+from tests.support.ports import LOOPBACK_HOST, reserve_port
 from tests.support.production.processes import ServerProcess
 from tests.support.production.release import REPOSITORY_DIRECTORY
 
@@ -13,7 +13,7 @@ BUFFERING_MODULES = ("client_body", "proxy", "fastcgi", "uwsgi", "scgi")
 
 class ProxyServer(ServerProcess):
     def __init__(self, directory: Path, api_address: str, realtime_address: str) -> None:
-        self.port = find_free_port()
+        self.port = reserve_port()
         self.url = f"https://{LOOPBACK_HOST}:{self.port}"
         self.authority_path = _write_certificates(directory)
 

@@ -10,7 +10,7 @@ import requests
 import yaml
 
 from tests.support.gateway.process import BACKEND_DIRECTORY
-from tests.support.ports import LOOPBACK_HOST, find_free_port
+from tests.support.ports import LOOPBACK_HOST, reserve_port
 from tests.support.production.processes import START_TIMEOUT_S, ServerProcess, run_command
 
 REPOSITORY_DIRECTORY = BACKEND_DIRECTORY.parent
@@ -67,7 +67,7 @@ class WorkerService(Service):
 
 class HttpService(Service):
     def __init__(self, release: Release, name: str) -> None:
-        self.address = f"{LOOPBACK_HOST}:{find_free_port()}"
+        self.address = f"{LOOPBACK_HOST}:{reserve_port()}"
         self.url = f"http://{self.address}"
         super().__init__(release, name, "--bind", self.address, ready_text="Listening at")
 
