@@ -4,6 +4,7 @@ const plist = require('plist');
 const xcode = require('xcode');
 
 const { name: appName } = require('../../app.json');
+const firebaseSettings = require('../../firebase.json')['react-native'];
 const { codegenConfig, version } = require('../../package.json');
 const { MOBILE_DIRECTORY, getPackagePath } = require('../paths');
 const { listTurboModuleNames, readFileBySuffix } = require('../turboModules');
@@ -124,6 +125,10 @@ test('Info.plist allows no cleartext traffic', () => {
 
 test('the entitlements enable push notifications', () => {
   expect(plist.parse(readSource('Rispondo.entitlements'))).toHaveProperty('aps-environment');
+});
+
+test('Firebase does not register a signed-out phone with APNs at launch', () => {
+  expect(firebaseSettings.messaging_ios_auto_register_for_remote_messages).toBe(false);
 });
 
 test('the privacy manifest declares no tracking', () => {

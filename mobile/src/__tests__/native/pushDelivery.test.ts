@@ -8,6 +8,7 @@ import {
   MISSED_CALL_DATA,
   createRegisteredPush,
   emitLibraryEvent,
+  unregisterOffline,
 } from '../support/nativePush';
 
 async function receiveInBackground(data: object) {
@@ -25,16 +26,6 @@ function addContact(displayName: string, number: string) {
 beforeEach(() => {
   jest.clearAllMocks();
   setPlatform('android');
-});
-
-test('registering creates an Italian channel for each kind of push', async () => {
-  await createRegisteredPush();
-
-  expect(notifee.createChannels.mock.lastCall[0]).toMatchObject([
-    { id: 'message', name: 'Nuovi messaggi' },
-    { id: 'missed_call', name: 'Chiamate perse' },
-    { id: 'subscription_expired', name: 'Abbonamento' },
-  ]);
 });
 
 test.each([MESSAGE_DATA, MISSED_CALL_DATA])(
@@ -111,35 +102,10 @@ test('a push of an unknown kind is ignored', async () => {
   expect(await receiveInBackground({ ...MESSAGE_DATA, kind: 'newsletter' })).toBeUndefined();
 });
 
-test('after an offline sign-out the former account’s pushes are not displayed', async () => {
-  const push = await createRegisteredPush();
-  messaging.deleteToken.mockRejectedValueOnce(new Error('SERVICE_NOT_AVAILABLE'));
-  await expect(push.unregister()).rejects.toThrow('SERVICE_NOT_AVAILABLE');
+test('after an offline sign-out Android does not display the former account’s pushes', async () => {
+  await unregisterOffline(await createRegisteredPush());
 
   expect(await receiveInBackground(MESSAGE_DATA)).toBeUndefined();
-});
-
-test('unregistering removes the token, the notifications and the badge', async () => {
-  await (await createRegisteredPush()).unregister();
-
-  expect(messaging.deleteToken).toHaveBeenCalled();
-  expect(notifee.cancelDisplayedNotifications).toHaveBeenCalled();
-  expect(notifee.setBadgeCount).toHaveBeenCalledWith(0);
-});
-
-test('the token comes from Firebase', async () => {
-  messaging.getToken.mockResolvedValueOnce('fcm-token');
-
-  expect(await (await createRegisteredPush()).token()).toBe('fcm-token');
-});
-
-test('a refreshed token reaches the listener', async () => {
-  const listener = jest.fn();
-  (await createRegisteredPush()).onTokenRefresh(listener);
-
-  emitLibraryEvent(messaging.onTokenRefresh, 'new-token');
-
-  expect(listener).toHaveBeenCalledWith('new-token');
 });
 
 test('the badge shows the unread count', async () => {

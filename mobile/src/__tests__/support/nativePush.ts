@@ -1,4 +1,6 @@
+import { deleteToken } from '../../__mocks__/@react-native-firebase/messaging';
 import { createPush } from '../../services/native/push';
+import type { Push } from '../../services/types';
 
 export const MESSAGE_DATA = {
   kind: 'message',
@@ -22,6 +24,11 @@ export async function createRegisteredPush() {
   const push = createPush();
   await push.register();
   return push;
+}
+
+export async function unregisterOffline(push: Push) {
+  deleteToken.mockRejectedValueOnce(new Error('SERVICE_NOT_AVAILABLE'));
+  await expect(push.unregister()).rejects.toThrow('SERVICE_NOT_AVAILABLE');
 }
 
 /** Invokes the listener that was last passed to the library function `subscribe`. */

@@ -8,8 +8,10 @@ import {
   onMessage,
   onNotificationOpenedApp,
   onTokenRefresh,
+  registerDeviceForRemoteMessages,
   setAutoInitEnabled,
   setBackgroundMessageHandler,
+  unregisterDeviceForRemoteMessages,
 } from '@react-native-firebase/messaging';
 import { Platform } from 'react-native';
 
@@ -67,6 +69,7 @@ export function createPush(): Push {
     async register() {
       await createNotificationChannels();
       await setAutoInitEnabled(messaging, true);
+      await registerDeviceForRemoteMessages(messaging);
     },
 
     token: () => getToken(messaging),
@@ -84,6 +87,8 @@ export function createPush(): Push {
 
     async unregister() {
       await setAutoInitEnabled(messaging, false);
+      // iOS displays an alert without running the app, so `handleMessage` cannot suppress it.
+      await unregisterDeviceForRemoteMessages(messaging);
       await clearNotifications();
       // Last, because it is the only step that needs the network.
       await deleteToken(messaging);
