@@ -60,9 +60,12 @@ export async function touch(path: string, mtime: Date) {
 }
 
 export async function readDir(directory: string) {
+  if (!directories.has(directory)) {
+    throw new Error(`ENOENT: ${directory}`);
+  }
   return listFilePaths(directory).map((path) => {
     const { base64Content, mtime } = getFile(path);
-    return { path, mtime, size: byteLength(base64Content) };
+    return { name: path.slice(directory.length + 1), path, mtime, size: byteLength(base64Content) };
   });
 }
 
