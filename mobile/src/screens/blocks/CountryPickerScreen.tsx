@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Country } from '../../api/blockedPrefixes';
 import { HeaderWithControl } from '../../components/HeaderWithControl';
+import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryFallback } from '../../components/QueryView';
 import { RowList } from '../../components/RowList';
 import { BlockCountrySheet } from '../../components/screening/BlockCountrySheet';
@@ -63,6 +64,7 @@ export function CountryPickerScreen({ navigation }: ScreenProps<'CountryPicker'>
         data={searchCountries(query.data ?? [], searchText)}
         keyExtractor={(country) => country.region}
         renderRow={renderCountry}
+        header={<OfflineBanner />}
         ListEmptyComponent={
           query.data ? (
             noMatchState
