@@ -1,6 +1,9 @@
-from flask import Blueprint, Response
+from http import HTTPStatus
 
-from app.api.rate_limits import get_email_key, is_refused_attempt, is_successful, limiter
+from flask import Blueprint, Response
+from flask_limiter.util import get_remote_address
+
+from app.api.rate_limits import get_email_key, limiter, refund_request
 from app.api.responses import create_empty_response
 from app.api.spec import define_endpoint
 from app.schemas.auth import AccessToken, CodeRequest, CodeSignIn, PasswordSignIn
@@ -14,7 +17,7 @@ blueprint = Blueprint("auth", __name__)
 @blueprint.post("/auth/code")
 @define_endpoint()
 @limiter.limit("200/hour")
-@limiter.limit("5 per 10 minutes; 20/day", key_func=get_email_key, deduct_when=is_successful)
+@limiter.limit("5 per 10 minutes; 20/day", key_func=get_email_key)
 def send_code(json: CodeRequest) -> Response:
     """Send a one-time code, whether or not the address has an account."""
     sign_in_codes.send_code(json.email)
@@ -23,7 +26,7 @@ def send_code(json: CodeRequest) -> Response:
 
 @blueprint.post("/auth/verify")
 @define_endpoint(AccessToken)
-@limiter.limit("200/hour", deduct_when=is_refused_attempt)
+@limiter.limit("200/hour")
 def sign_in_with_code(json: CodeSignIn) -> AccessToken:
     """Sign in with a one-time code. The first sign-in creates the account."""
     return AccessToken(access_token=auth.sign_in_with_code(json.email, json.code))
@@ -31,8 +34,20 @@ def sign_in_with_code(json: CodeSignIn) -> AccessToken:
 
 @blueprint.post("/auth/password")
 @define_endpoint(AccessToken)
-@limiter.limit("200/hour", deduct_when=is_refused_attempt)
-@limiter.limit("10 per 15 minutes", key_func=get_email_key, deduct_when=is_refused_attempt)
+@limiter.limit("200/hour")
+@limiter.limit("10 per 15 minutes", key_func=get_email_key)
 def sign_in_with_password(json: PasswordSignIn) -> AccessToken:
     """Sign in with a password."""
     return AccessToken(access_token=auth.sign_in_with_password(json.email, json.password))
+
+
+@blueprint.after_request
+def refund_uncounted_request(response: Response) -> Response:
+    """A sign-in counts for no limit; only a sent code or a wrong password counts for `email`."""
+    # A request that failed validation has reached no limit and may lack `email`.
+    if limiter.current_limits:
+        if response.status_code == HTTPStatus.OK:
+            refund_request(get_remote_address())
+        if response.status_code not in (HTTPStatus.NO_CONTENT, HTTPStatus.BAD_REQUEST):
+            refund_request(get_email_key())
+    return response

@@ -1,3 +1,5 @@
+from concurrent.futures import ThreadPoolExecutor
+
 import pytest
 
 from app.factory import create_app
@@ -126,6 +128,15 @@ def test_mail_outage_keeps_the_previous_code_valid(client, request_code, integra
     assert verify_code(client, code).status_code == 200
 
 
+def test_requests_during_a_mail_outage_do_not_use_up_the_rate_limit(client, integrations):
+    integrations.mailer.is_available = False
+    for _ in range(5):
+        client.post("/auth/code", json={"email": EMAIL})
+    integrations.mailer.is_available = True
+
+    assert client.post("/auth/code", json={"email": EMAIL}).status_code == 204
+
+
 def test_sixth_code_for_one_email_is_rate_limited(client, request_code):
     for _ in range(5):
         request_code()
@@ -133,6 +144,14 @@ def test_sixth_code_for_one_email_is_rate_limited(client, request_code):
     response = client.post("/auth/code", json={"email": EMAIL.upper()})
 
     assert get_error(response) == (429, "rate_limited")
+
+
+def test_concurrent_code_requests_do_not_exceed_the_rate_limit(client, integrations):
+    with ThreadPoolExecutor(10) as executor:
+        for _ in range(10):
+            executor.submit(client.post, "/auth/code", json={"email": EMAIL})
+
+    assert len(integrations.mailer.emails) == 5
 
 
 @pytest.mark.parametrize("email", ["", "giulia", "giulia@", "a@example.com\r\nBcc: b@example.com"])

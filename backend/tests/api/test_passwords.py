@@ -1,3 +1,5 @@
+from concurrent.futures import ThreadPoolExecutor
+
 import pytest
 from sqlalchemy import update
 
@@ -88,6 +90,13 @@ def test_sign_in_is_rate_limited_after_ten_failures(client, subscriber, set_pass
         sign_in(client, subscriber.email, "wrong")
 
     assert get_error(sign_in(client, subscriber.email)) == (429, "rate_limited")
+
+
+def test_concurrent_failures_do_not_exceed_the_rate_limit(client, subscriber):
+    with ThreadPoolExecutor(12) as executor:
+        responses = list(executor.map(sign_in, [client] * 12, [subscriber.email] * 12))
+
+    assert sorted(response.status_code for response in responses) == [400] * 10 + [429] * 2
 
 
 def test_successful_sign_ins_are_not_rate_limited(client, subscriber, set_password):
