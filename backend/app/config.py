@@ -34,7 +34,7 @@ FernetKey = Annotated[StrongSecret, AfterValidator(check_fernet_key)]
 
 
 class DatabaseSettings(BaseSettings):
-    database_url: str = Field(pattern=r"^postgresql(\+psycopg)?://", repr=False)
+    database_url: str = Field(pattern=r"^(postgres|postgresql|postgresql\+psycopg)://", repr=False)
 
 
 class Settings(DatabaseSettings):
@@ -61,7 +61,7 @@ class Settings(DatabaseSettings):
 
 
 class StorageSettings(BaseSettings):
-    audio_storage_url: str = Field(pattern=r"^(file|s3)://")
+    audio_storage_url: str = Field(pattern=r"^(file:///|s3://)")
     audio_encryption_keys: Annotated[list[FernetKey], NoDecode, BeforeValidator(split_commas)]
     """The first key encrypts; every key decrypts."""
 

@@ -1,6 +1,12 @@
 """Settings of the app stores and FCM, and the production adapters built from them."""
 
-from pydantic import FilePath
+from pathlib import Path
+from typing import Annotated
+
+from cryptography.hazmat.primitives.serialization import load_pem_private_key
+from cryptography.x509 import load_der_x509_certificate
+from google.oauth2.service_account import Credentials
+from pydantic import AfterValidator, FilePath
 from pydantic_settings import BaseSettings
 
 from app.core.enums import Store
@@ -13,24 +19,45 @@ from app.integrations.push import FcmPushSender, PushSender
 APPLICATION_ID = "it.rispondo.app"
 
 
+def check_private_key(path: Path) -> Path:
+    load_pem_private_key(path.read_bytes(), password=None)
+    return path
+
+
+def check_der_certificate(path: Path) -> Path:
+    try:
+        load_der_x509_certificate(path.read_bytes())
+    except ValueError as error:
+        raise ValueError("must be a certificate in DER format") from error
+    return path
+
+
+def check_service_account(path: Path) -> Path:
+    Credentials.from_service_account_file(path)  # type: ignore[no-untyped-call]
+    return path
+
+
+ServiceAccountFile = Annotated[FilePath, AfterValidator(check_service_account)]
+
+
 class AppleSettings(BaseSettings):
     apple_app_id: int
     apple_issuer_id: str
     apple_key_id: str
-    apple_private_key_file: FilePath
-    apple_root_certificate_file: FilePath
+    apple_private_key_file: Annotated[FilePath, AfterValidator(check_private_key)]
+    apple_root_certificate_file: Annotated[FilePath, AfterValidator(check_der_certificate)]
     apple_check_revocation: bool = True
     apple_production_url: str = "https://api.storekit.apple.com"
     apple_sandbox_url: str = "https://api.storekit-sandbox.apple.com"
 
 
 class GooglePlaySettings(BaseSettings):
-    google_play_service_account_file: FilePath
+    google_play_service_account_file: ServiceAccountFile
     google_play_url: str = "https://androidpublisher.googleapis.com"
 
 
 class FcmSettings(BaseSettings):
-    fcm_service_account_file: FilePath
+    fcm_service_account_file: ServiceAccountFile
     fcm_url: str = "https://fcm.googleapis.com"
 
 

@@ -69,3 +69,16 @@ def test_encryption_keys_are_a_comma_separated_list(monkeypatch):
     keys = load_settings(StorageSettings).audio_encryption_keys
 
     assert [key.get_secret_value() for key in keys] == expected_keys
+
+
+def test_database_url_may_use_the_postgres_scheme(monkeypatch):
+    monkeypatch.setenv("DATABASE_URL", "postgres://localhost/rispondo")
+
+    assert load_settings(Settings).database_url == "postgres://localhost/rispondo"
+
+
+def test_relative_audio_directory_stops_start_up_with_its_name(monkeypatch):
+    monkeypatch.setenv("AUDIO_STORAGE_URL", "file://audio")
+
+    with pytest.raises(SystemExit, match="AUDIO_STORAGE_URL"):
+        load_settings(StorageSettings)
