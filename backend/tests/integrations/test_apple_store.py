@@ -114,10 +114,10 @@ def test_purchase_of_another_product_is_invalid(fetch_subscription, fields):
         fetch_subscription(**fields)
 
 
-def test_transaction_from_an_untrusted_signer_is_invalid(apple_server, fetch_subscription):
+def test_untrusted_signer_is_reported_as_unavailable(apple_server, fetch_subscription):
     apple_server.signer = AppleSigner()
 
-    with pytest.raises(InvalidTransactionError):
+    with pytest.raises(StoreUnavailableError):
         fetch_subscription()
 
 

@@ -146,7 +146,7 @@ class AppleStoreClient:
         except APIException as error:
             raise _classify_api_error(error) from error
         except VerificationException as error:
-            raise _classify_verification_error(error) from error
+            raise _classify_unverified_response(error) from error
         except requests.RequestException as error:
             raise StoreUnavailableError(
                 f"App Store request failed: {type(error).__name__}"
@@ -159,7 +159,7 @@ class AppleStoreClient:
         try:
             return self._verify_with_sandbox_fallback(signed_payload)
         except VerificationException as error:
-            raise _classify_verification_error(error) from error
+            raise _classify_unverified_notification(error) from error
 
     def _fetch_with_sandbox_fallback(self, transaction_id: str) -> StoreSubscription:
         try:
@@ -192,7 +192,14 @@ def _classify_api_error(error: APIException) -> StoreError:
     )
 
 
-def _classify_verification_error(error: VerificationException) -> StoreError:
+def _classify_unverified_response(error: VerificationException) -> StoreError:
+    if error.status is VerificationStatus.INVALID_APP_IDENTIFIER:
+        return InvalidTransactionError("transaction_id belongs to another app")
+    # The cause is not the purchase but, for example, a wrong root certificate.
+    return StoreUnavailableError(f"App Store response failed verification: {error.status.name}")
+
+
+def _classify_unverified_notification(error: VerificationException) -> StoreError:
     if error.status is VerificationStatus.RETRYABLE_VERIFICATION_FAILURE:
         return StoreUnavailableError("Apple's certificate revocation service is unreachable")
     return InvalidTransactionError(f"signed data failed verification: {error.status.name}")
