@@ -11,6 +11,8 @@ from app.core.phone_numbers import ITALIAN_PREFIX, normalize_phone_number, remov
 CELL_DELIMITERS = re.compile(r"""[,;|\t"'=]""")
 # Without its separators, 05/01/2027 is a valid landline number.
 DATE_CELL = re.compile(r"\d{1,2}[./-]\d{1,2}[./-](20)?\d{2}")
+# Without its separator, the range 0255500100/9 is a valid landline number too.
+RANGE_CELL = re.compile(r"[+\d][\d ]{7,}[/-] ?\d{1,2}")
 NUMERIC_CELL_START = re.compile(r"\+?\d")
 
 
@@ -29,11 +31,12 @@ def parse_number_list(lines: Iterable[str]) -> NumberList:
     """Read one E.164 number from each line, in whichever column it is."""
     number_list = NumberList()
     for line_number, line in enumerate(lines, start=1):
-        cells = [
-            remove_separators(cell)
-            for cell in CELL_DELIMITERS.split(line)
-            if not DATE_CELL.fullmatch(cell.strip())
-        ]
+        raw_cells = [cell.strip() for cell in CELL_DELIMITERS.split(line)]
+        if any(map(RANGE_CELL.fullmatch, raw_cells)):
+            raise NumberListError(
+                f"line {line_number}: {line.strip()!r} has a range; expected one number a line"
+            )
+        cells = [remove_separators(cell) for cell in raw_cells if not DATE_CELL.fullmatch(cell)]
         numbers = {number for cell in cells if (number := _parse_cell(cell))}
         if len(numbers) == 1:
             number_list.numbers.extend(numbers)

@@ -37,3 +37,9 @@ def test_titles_and_headers_are_reported_as_skipped():
 def test_damaged_or_ambiguous_line_is_refused_with_its_line_number(line):
     with pytest.raises(NumberListError, match="line 2"):
         parse_number_list(["0255500101", line])
+
+
+@pytest.mark.parametrize("line", ["0255500100/9", "02 5550 0100-9", "Milano;02 5550100/99"])
+def test_range_is_refused_rather_than_read_as_one_number(line):
+    with pytest.raises(NumberListError, match="range"):
+        parse_number_list([line])
