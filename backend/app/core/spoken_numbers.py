@@ -22,7 +22,9 @@ TRAILING_PUNCTUATION = ".,;:!?…"
 HOMOGRAPHS = {"sei", "uno", "piu", "doppio"}
 UNITS = {"euro", "€", "centesimi", "dollari", "sterline", "lire", "chilometri", "km", "metri"}
 CONTEXT_WORD_COUNT = 5
-PHONE_KEYWORD = re.compile(r"al|allo|cellulare|fisso|recapito|(ri)?(chiam|contatt|telefon)\w+")
+PHONE_KEYWORD = re.compile(
+    r"al|allo|cellulare|fisso|mio|nostro|recapito|(ri)?(chiam|contatt|telefon)\w+"
+)
 IDENTIFIER_KEYWORD = re.compile(
     "carta|cliente|codice|conto|contratto|fattura|iban|iva|matricola|ordine|pin|polizza|pratica"
     "|prenotazione|protocollo|ricetta|seriale|spedizione|tessera|ticket|tracking"
@@ -101,7 +103,8 @@ def _is_plausible(number_e164: str) -> bool:
 
 
 def _create_phone_word(words: Sequence[TranscribedWord], number_e164: str) -> TranscriptWord:
-    text = format_phone_number(number_e164) + _get_trailing_punctuation(words[-1])
+    elided_article = re.sub("[^'’]*$", "", words[0].text)
+    text = elided_article + format_phone_number(number_e164) + _get_trailing_punctuation(words[-1])
     return TranscriptWord(text, words[0].start_ms, number_e164)
 
 
