@@ -24,6 +24,7 @@ MAX_DATAGRAMS_PER_POLL = 1500
 SOURCE_TIMEOUT_S = 1
 JITTER_BUFFER_CAPACITY = 128
 REORDER_DEPTH = 4
+TIMESTAMP_MODULUS = 2**32
 SIGN_INVERSION_TABLE = bytes(value ^ 0x80 for value in range(256))
 
 
@@ -52,7 +53,12 @@ class FlushableJitterBuffer:
         highest = self._highest_sequence_number
         if highest is None or not 0 < uint16_add(highest, -packet.sequence_number) < MAX_MISORDER:
             self._highest_sequence_number = packet.sequence_number
-        return self._buffer.add(packet)[1]
+        # aiortp ends a frame only at a new timestamp, and some senders never advance theirs.
+        # Inside the buffer, the sequence number makes each timestamp unique.
+        packet.timestamp += packet.sequence_number * TIMESTAMP_MODULUS
+        if frame := self._buffer.add(packet)[1]:
+            frame.timestamp %= TIMESTAMP_MODULUS
+        return frame
 
     def flush_frames(self) -> list[JitterFrame]:
         """Push the remaining frames out with empty packets, and reset for a new stream."""
@@ -60,7 +66,7 @@ class FlushableJitterBuffer:
         if highest is None:
             return []
         frames = [
-            self.add_packet(RtpPacket(sequence_number=uint16_add(highest, step), timestamp=-step))
+            self.add_packet(RtpPacket(sequence_number=uint16_add(highest, step)))
             for step in range(1, 2 * REORDER_DEPTH + 1)
         ]
         self._buffer.reset()

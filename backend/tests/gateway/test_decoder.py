@@ -71,6 +71,18 @@ def test_timestamp_jump_inserts_no_silence():
     assert audio == EXPECTED_AUDIO * 2
 
 
+@pytest.mark.parametrize("swap_distance", [0, 2], ids=["in order", "reordered"])
+def test_audio_is_exact_when_the_timestamp_never_advances(swap_distance):
+    packets = [RtpPacket.parse(datagram) for datagram in RtpPacketizer().packetize_audio(TONE * 2)]
+    for packet in packets:
+        packet.timestamp = 0
+    packets[10], packets[10 + swap_distance] = packets[10 + swap_distance], packets[10]
+
+    audio, _ = decode_stream([packet.serialize() for packet in packets])
+
+    assert audio == EXPECTED_AUDIO * 2
+
+
 def test_new_source_continues_the_audio():
     first, second = (RtpPacketizer(ssrc).packetize_audio(TONE) for ssrc in (1, 2))
 
