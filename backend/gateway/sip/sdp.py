@@ -5,12 +5,11 @@ import secrets
 from dataclasses import dataclass
 
 from sippy.MsgBody import MsgBody
-from sippy.SdpBody import SdpBody
 from sippy.SdpMediaDescription import SdpMediaDescription
 
 from gateway.media.aiortp_workarounds import CODECS
 from gateway.media.stream import RemoteMedia
-from gateway.sip.sippy_workarounds import read_body_parts
+from gateway.sip.sippy_workarounds import LenientSdpBody, read_body_parts
 
 DTMF_ENCODING = "telephone-event/8000"
 DTMF_RTPMAP_PATTERN = re.compile(rf"a=rtpmap:([0-9]{{2,3}}) {DTMF_ENCODING}", re.IGNORECASE)
@@ -53,21 +52,22 @@ def parse_description(body: MsgBody | None) -> RemoteDescription:
     return RemoteDescription(media, direction, sdp.sections, section)
 
 
-def parse_sdp(body: MsgBody | None) -> SdpBody:
+def parse_sdp(body: MsgBody | None) -> LenientSdpBody:
     """Return the SDP of a body, which on a SIP-I trunk is one part of a multipart body."""
     if body is None:
         raise UnsupportedMediaError("message has no body")
     try:
-        return SdpBody(read_body_parts(body)["application/sdp"])
+        return LenientSdpBody(read_body_parts(body)["application/sdp"])
     # sippy's parsers raise whichever built-in exception the malformed text leads to.
     except Exception as error:
         raise UnsupportedMediaError("body contains no valid SDP") from error
 
 
 def is_supported_section(section: SdpMediaDescription) -> bool:
-    media = section.m_header
+    media, connection = section.m_header, section.c_header
     return (
-        (media.stype, media.transport, section.c_header.atype) == ("audio", "RTP/AVP", "IP4")
+        connection is not None
+        and (media.stype, media.transport, connection.atype) == ("audio", "RTP/AVP", "IP4")
         and media.port != 0
         and any(payload_type in CODECS for payload_type in media.formats)
     )

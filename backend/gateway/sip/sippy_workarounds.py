@@ -21,14 +21,18 @@ import sippy.SipURL
 import structlog
 from sippy.CCEvents import CCEventGeneric
 from sippy.Core.EventDispatcher import ED2
+from sippy.ESipHeaderCSV import ESipHeaderCSV
 from sippy.MsgBody import MsgBody
 from sippy.Network_server import Network_server, Network_server_opts, Remote_address
+from sippy.SdpBody import SdpBody
 from sippy.SipAddress import SipAddress
 from sippy.SipConf import SipConf
 from sippy.SipContact import SipContact
+from sippy.SipHeader import hf_types
 from sippy.SipRequest import SipRequest
 from sippy.SipTransactionManager import SipTransaction, SipTransactionManager
 from sippy.SipURL import SipURL
+from sippy.SipVia import SipVia
 from sippy.Time.MonoTime import MonoTime
 from sippy.UA import UA
 from sippy.UaStateConnected import UaStateConnected
@@ -42,6 +46,7 @@ TIMER_RESOLUTION_S = 0.1
 WIRE_ENCODING = "cp437"
 # sippy drops a request whose From or To header has a tel URI without angle brackets.
 BARE_TEL_URI_PATTERN = re.compile(r"^(from|to|f|t): *(tel:[^;\s]+)", re.IGNORECASE | re.MULTILINE)
+VIA_ENTRY_PATTERN = re.compile(r'(?:"(?:[^"\\]|\\.)*"?|[^,])+')
 
 logger = structlog.get_logger()
 
@@ -81,11 +86,28 @@ class SipOrTelUri(SipURL):  # type: ignore[misc]
         return SipOrTelUri(self.original_uri) if self.scheme == "tel" else super().getCopy()
 
 
+class QuotedParameterVia(SipVia):  # type: ignore[misc]
+    """sippy also splits Via at a quoted comma, such as that of `oc-algo="loss,rate"` (RFC 7339)."""
+
+    def __init__(self, body: str | None = None) -> None:
+        if body and len(entries := VIA_ENTRY_PATTERN.findall(body)) > 1:
+            raise ESipHeaderCSV(None, entries)
+        super().__init__(body and body.replace(",", ""))
+        self.body = body
+
+
+class LenientSdpBody(SdpBody):  # type: ignore[misc]
+    """sippy requires `c=` for every media section, but peers omit it from a disabled one."""
+
+    sect_hdrs_req = ("m",)
+
+
 def configure_sippy() -> None:
     SipConf.my_uaname = "Rispondo"
     SipConf.autoconvert_tel_url = True
     for module in (sippy.SipAddress, sippy.SipRequest):
         module.SipURL = SipOrTelUri
+    hf_types.update(dict.fromkeys(SipVia.hf_names, QuotedParameterVia))
     # sippy has no setting for these outputs, which bypass logging and its redaction.
     for module in (sippy.SipMsg, sippy.SipRequest, sippy.SipTransactionManager, sippy.SipURL):
         module.print = discard_output

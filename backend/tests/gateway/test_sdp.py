@@ -7,6 +7,7 @@ from tests.support.gateway.audio import PCMA, PCMU
 from tests.support.gateway.scenario import create_sdp
 
 OFFER = create_sdp(port=4000)
+CONNECTION_LINE = "c=IN IP4 127.0.0.1\n"
 
 
 @pytest.fixture
@@ -33,9 +34,10 @@ def test_first_g711_codec_of_the_offer_is_chosen():
         OFFER.replace("RTP/AVP", "RTP/SAVP"),
         OFFER.replace("IP4 127.0.0.1", "IP6 ::1"),
         OFFER.replace("m=audio 4000 RTP/AVP 8 101", "m=image 4000 udptl t38"),
+        OFFER.replace(CONNECTION_LINE, ""),
         "not SDP",
     ],
-    ids=["disabled", "SRTP", "IPv6", "fax", "malformed"],
+    ids=["disabled", "SRTP", "IPv6", "fax", "no address", "malformed"],
 )
 def test_unsupported_offer_is_refused(offer):
     with pytest.raises(UnsupportedMediaError):
@@ -72,6 +74,14 @@ def test_answer_refuses_other_sections_in_order(local_session):
 
     media_lines = [line for line in answer if line.startswith("m=")]
     assert media_lines == ["m=video 0 RTP/AVP 97", "m=audio 10000 RTP/AVP 8 101"]
+
+
+def test_disabled_section_needs_no_connection_line(local_session):
+    offer = f"{OFFER.replace(CONNECTION_LINE, '')}\n{CONNECTION_LINE}m=video 0 RTP/AVP 97"
+
+    media_lines = [line for line in answer_offer(local_session, offer) if line.startswith("m=")]
+
+    assert media_lines == ["m=audio 10000 RTP/AVP 8 101", "m=video 0 RTP/AVP 97"]
 
 
 def test_version_increases_only_when_the_answer_changes(local_session):

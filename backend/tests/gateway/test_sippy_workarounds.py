@@ -1,13 +1,14 @@
 """The workarounds that need a real call are tested in tests/sip/test_negotiation.py."""
 
 import asyncio
+import re
 
 import pytest
 from sippy.CCEvents import CCEventConnect
 from sippy.Time.Timeout import Timeout
 
 from gateway.sip.sippy_workarounds import run_timers
-from tests.gateway.builders import build_request
+from tests.gateway.builders import DEFAULT_HEADERS, build_request
 from tests.gateway.memory_trunk import MemoryTrunk
 from tests.support.gateway.scenario import CALLER_NUMBER, SERVICE_NUMBER, create_sdp
 
@@ -77,6 +78,15 @@ async def test_answer_echoes_a_tel_uri(trunk, header_name, value, expected_value
     connect_call(trunk, {header_name: value})
 
     assert f"{header_name}: {expected_value}" in trunk.received_messages[-1]
+
+
+@pytest.mark.parametrize("separator", [",", "\r\nVia: "], ids=["one header", "two headers"])
+async def test_answer_echoes_via_entries_with_a_quoted_comma(trunk, separator):
+    entries = [f'{DEFAULT_HEADERS["Via"]}-{index};oc;oc-algo="loss,rate"' for index in range(2)]
+
+    connect_call(trunk, {"Via": separator.join(entries)})
+
+    assert re.findall(r"Via: (.*)\r\n", trunk.received_messages[-1]) == entries
 
 
 async def test_contact_has_no_display_name(trunk):
