@@ -14,6 +14,7 @@ from app.schemas.messages import (
     MessageQuery,
     MessageSelection,
     MessageUpdate,
+    MissingMessages,
 )
 from app.services import callers, message_search, messages
 
@@ -84,6 +85,13 @@ def delete_messages(json: MessageSelection) -> Response:
     """Delete messages. Unknown ids are ignored."""
     messages.delete_messages(get_current_profile(), json.ids)
     return create_empty_response()
+
+
+@blueprint.post("/messages/find-missing")
+@define_endpoint(MissingMessages)
+def find_missing_messages(json: MessageSelection) -> MissingMessages:
+    """Return the ids that are deleted or unknown, so that a phone can remove its cached copies."""
+    return MissingMessages(ids=messages.find_missing_ids(get_current_profile(), json.ids))
 
 
 @blueprint.get("/callers")

@@ -62,6 +62,10 @@ class MessageBulkUpdate(MessageSelection, MessageUpdate):
     pass
 
 
+class MissingMessages(ResponseSchema):
+    ids: list[UUID]
+
+
 class CallerNumbers(ResponseSchema):
     numbers: list[str]
     labels: dict[str, str] = Field(description="The group member label of each number with one.")

@@ -55,6 +55,12 @@ def load_message_audio(profile: Profile, message_id: UUID) -> bytes:
     return get_integrations().audio_storage.load_audio(message.audio_key)
 
 
+def find_missing_ids(profile: Profile, message_ids: Sequence[UUID]) -> list[UUID]:
+    statement = select(Message.id).where(_is_listed(profile.id), Message.id.in_(message_ids))
+    listed_ids = set(db.session.scalars(statement))
+    return [message_id for message_id in message_ids if message_id not in listed_ids]
+
+
 def count_unread_messages(user_id: UUID) -> int:
     statement = select(func.count()).where(_is_listed(user_id), ~Message.read)
     return db.session.execute(statement).scalar_one()

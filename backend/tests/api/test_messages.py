@@ -149,3 +149,14 @@ def test_expired_account_cannot_mark_a_message_as_unread(subscriber, expired_mes
 
 def test_expired_account_cannot_delete_a_message(subscriber, expired_message_path):
     assert get_error(subscriber.delete(expired_message_path)) == (403, "subscription_expired")
+
+
+def test_deleted_and_unknown_ids_are_reported_as_missing(subscriber, leave_message):
+    deleted_id, listed_id, unknown_id = leave_message(), leave_message(), str(uuid4())
+    subscriber.delete(f"/messages/{deleted_id}")
+
+    response = subscriber.post(
+        "/messages/find-missing", json={"ids": [deleted_id, listed_id, unknown_id]}
+    )
+
+    assert response.json == {"ids": [deleted_id, unknown_id]}
