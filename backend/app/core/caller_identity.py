@@ -45,7 +45,9 @@ def normalize_trunk_number(text: str | None, number_format: TrunkNumberFormat) -
 
 
 def is_withheld_caller_id(caller_id: str) -> bool:
-    return WITHHELD_CALLER_ID.fullmatch(caller_id.strip().removeprefix("+")) is not None
+    # Some trunks prepend the country code to every caller id, placeholders included.
+    unprefixed_id = re.sub(r"^\+(39)?", "", caller_id.strip())
+    return WITHHELD_CALLER_ID.fullmatch(unprefixed_id) is not None
 
 
 def identify_caller(

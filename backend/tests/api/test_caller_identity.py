@@ -64,7 +64,10 @@ def test_trunk_format_without_plus_is_read_as_international(
     assert (call["caller_number"], call["caller_country"]) == (expected_number, expected_country)
 
 
-@pytest.mark.parametrize("caller_id", ["Anonymous", "restricted", "", None, "+266696687"])
+@pytest.mark.parametrize(
+    "caller_id",
+    ["Anonymous", "restricted", "", None, "+266696687", "+39anonymous", "+390000000000"],
+)
 def test_placeholder_caller_id_is_withheld_and_hears_the_private_greeting(
     subscriber, receive_call, caller_id
 ):
