@@ -19,6 +19,8 @@ from app.services.context import get_settings
 MATCH_DELIMITER = "\ue000"
 HEADLINE_OPTIONS = f"HighlightAll=true, StartSel={MATCH_DELIMITER}, StopSel={MATCH_DELIMITER}"
 EXCERPT_LEADING_WORD_COUNT = 2
+# An article or a preposition before an apostrophe, as in "dell'officina".
+ELIDED_WORD = re.compile(r"\w+['’](?=\w{2})")
 
 
 @dataclass(frozen=True)
@@ -91,7 +93,7 @@ def _split_words(query: str) -> list[str]:
     # Transcripts hold a spoken phone number in this format.
     if number := normalize_phone_number(query):
         query = format_phone_number(number)
-    return re.findall(r"[^\W_]+", unicodedata.normalize("NFKC", query))
+    return re.findall(r"[^\W_]+", ELIDED_WORD.sub("", unicodedata.normalize("NFKC", query)))
 
 
 def _parse_number_fragment(query: str) -> str | None:

@@ -33,6 +33,8 @@ def search_callers(subscriber, **query):
         ("officina", ["officina"]),
         ("appuntamenti", ["appuntamento"]),
         ("appuntam", ["appuntamento"]),
+        ("l'appuntamento", ["appuntamento"]),
+        ("all’officina", ["officina"]),
         ("pronta macch", ["macchina", "pronta"]),
     ],
 )
