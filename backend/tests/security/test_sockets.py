@@ -62,8 +62,9 @@ def test_socket_refuses_a_revoked_token(connect_socket, subscriber):
 
 
 def test_socket_announces_a_new_message(connect_socket, subscriber, telephony):
-    call_id = telephony.start_call(subscriber)["call_id"]
     socket = connect_socket({"token": subscriber.token})
+    call_id = telephony.start_call(subscriber)["call_id"]
+    receive_resources(socket)  # The event of the call's start.
 
     telephony.upload_recording(call_id)
 
@@ -90,7 +91,7 @@ def test_socket_receives_no_event_after_sign_out(
     subscriber.delete("/auth/session")
 
     telephony.place_call(subscriber)
-    # Events arrive in order, so this one comes first only if the call sent none.
+    # This event is published last, so an event of the call would precede it.
     integrations.event_publisher.publish_change([session_id], [Resource.GROUPS])
 
     assert receive_resources(socket) == ["groups"]
