@@ -65,11 +65,8 @@ def test_failed_transcription_is_counted(
 
 
 def test_refused_push_is_counted(subscriber, telephony, integrations, run_jobs, read_metric):
-    def refuse_push(*_arguments):
-        raise PermanentPushError("FCM answered status_code=403")
-
-    integrations.push_sender.send_notification = refuse_push
-    subscriber.register_push_token()
+    integrations.push_sender.errors["token"] = PermanentPushError()
+    subscriber.register_push_token("token")
     telephony.place_call(subscriber)
 
     run_jobs()
