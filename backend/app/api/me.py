@@ -51,7 +51,7 @@ def set_password(json: PasswordUpdate) -> AccessToken:
 @blueprint.delete("/me/forwarding")
 @define_endpoint(Me)
 def record_forwarding_deactivation() -> Me:
-    """Reset forwarding_verified after the subscriber has dialled the deactivation code."""
+    """Reset forwarding_verified after the deactivation code was dialled or a check failed."""
     profiles.record_forwarding_deactivation(get_current_profile())
     return serialize_current_profile()
 
