@@ -1,6 +1,6 @@
 import { type CodegenTypes, type TurboModule, TurboModuleRegistry } from 'react-native';
 
-/** While active, keeps the screen on and holds Android's audio focus. nitro-sound does neither. */
+/** Adds what nitro-sound lacks: the screen stays on, and other apps' audio pauses and resumes. */
 export interface Spec extends TurboModule {
   /** Idempotent. Android rejects with the code `audio_focus_denied`, as during a phone call. */
   activateSession(): Promise<void>;
