@@ -5,6 +5,12 @@ from alembic import op
 revision = "0001"
 down_revision = None
 
+# `lexemes` is the text form of a tsvector or a tsquery, where a space and a quote open a lexeme.
+CREATE_SCOPE_LEXEMES_FUNCTION = """
+CREATE FUNCTION scope_lexemes(user_id uuid, lexemes text) RETURNS text IMMUTABLE PARALLEL SAFE
+RETURN replace(' ' || lexemes, $$ '$$, $$ '$$ || left(user_id::text, 4))
+"""
+
 
 def upgrade() -> None:
     # Both extensions are trusted, so the database owner can create them.
@@ -18,3 +24,4 @@ def upgrade() -> None:
             f"ALTER TEXT SEARCH CONFIGURATION {base_config}_unaccent"
             f" ALTER MAPPING FOR word, hword, hword_part WITH unaccent, {dictionary}"
         )
+    op.execute(CREATE_SCOPE_LEXEMES_FUNCTION)

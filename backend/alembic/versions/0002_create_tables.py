@@ -444,7 +444,7 @@ def upgrade() -> None:
             "search_vector",
             postgresql.TSVECTOR(),
             sa.Computed(
-                "to_tsvector('italian_unaccent', transcript) || to_tsvector('simple_unaccent', transcript)",
+                "scope_lexemes(user_id, (to_tsvector('italian_unaccent', transcript) || to_tsvector('simple_unaccent', transcript))::text)::tsvector",
                 persisted=True,
             ),
             nullable=True,
@@ -500,6 +500,7 @@ def upgrade() -> None:
         ["user_id", "search_vector"],
         unique=False,
         postgresql_using="gin",
+        postgresql_with={"fastupdate": "off"},
     )
     op.create_index(
         op.f("ix_messages_user_id_started_at_id"),

@@ -13,7 +13,9 @@ def list_calls(query: CallQuery) -> CallPage:
     page = calls.list_calls(
         get_current_profile(), query.to_page_request(), outcome=query.outcome, number=query.number
     )
-    items = [Call.from_sources(entry.caller, entry.call) for entry in page.items]
+    items = [
+        Call.from_sources(entry.caller, entry.call, message=entry.message) for entry in page.items
+    ]
     return CallPage(items=items, next_cursor=page.next_cursor)
 
 

@@ -32,7 +32,7 @@ class CallerIdentity:
 
     @property
     def is_foreign(self) -> bool:
-        return self.number is not None and is_e164(self.number) and is_foreign_number(self.number)
+        return self.number is not None and is_foreign_number(self.number) and is_e164(self.number)
 
 
 def normalize_trunk_number(text: str | None, number_format: TrunkNumberFormat) -> str | None:

@@ -2,13 +2,13 @@
 
 import enum
 import uuid
-from collections.abc import Iterable
 from datetime import datetime
 from typing import Annotated
 
 from flask_sqlalchemy import SQLAlchemy
 from sqlalchemy import (
     ARRAY,
+    BindParameter,
     CheckConstraint,
     ColumnElement,
     DateTime,
@@ -19,7 +19,7 @@ from sqlalchemy import (
     String,
     Text,
     any_,
-    literal,
+    type_coerce,
 )
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column, registry
 
@@ -66,10 +66,10 @@ def create_e164_constraint(column_name: str) -> CheckConstraint:
 
 
 def is_any_of(
-    column: SQLColumnExpression[str | None], values: Iterable[str]
+    column: SQLColumnExpression[str | None], values: list[str] | BindParameter[list[str]]
 ) -> ColumnElement[bool]:
     """Like `in_`, but with one array parameter, which is faster for hundreds of values."""
-    return column == any_(literal(list(values), ARRAY(Text)))
+    return column == any_(type_coerce(values, ARRAY(Text)))
 
 
 db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})

@@ -2,7 +2,16 @@ import uuid
 from datetime import datetime
 from typing import TypedDict
 
-from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, SmallInteger, text
+from sqlalchemy import (
+    BindParameter,
+    CheckConstraint,
+    ColumnElement,
+    Computed,
+    ForeignKey,
+    Index,
+    SmallInteger,
+    text,
+)
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB, TSVECTOR
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -39,7 +48,14 @@ class Message(OwnedRow):
             postgresql_where=text("deleted_at IS NULL AND NOT read"),
         ),
         Index(None, "user_id", "identified_number", postgresql_include=["deleted_at"]),
-        Index(None, "user_id", "search_vector", postgresql_using="gin"),
+        Index(
+            None,
+            "user_id",
+            "search_vector",
+            postgresql_using="gin",
+            # Otherwise each search also scans the pending entries of all accounts.
+            postgresql_with={"fastupdate": "off"},
+        ),
         Index(None, "deleted_at", postgresql_where=text("deleted_at IS NOT NULL")),
         Index(
             "ix_messages_untranscribed",
@@ -57,17 +73,19 @@ class Message(OwnedRow):
 
     audio_key: Mapped[str] = mapped_column(unique=True)
     duration_s: Mapped[int]
-    waveform: Mapped[list[int]] = mapped_column(ARRAY(SmallInteger), deferred_group="detail")
+    waveform: Mapped[list[int]] = mapped_column(ARRAY(SmallInteger), deferred=True)
 
     transcript: Mapped[str | None]
     transcript_state: Mapped[TranscriptState] = mapped_column(default=TranscriptState.PENDING)
-    words: Mapped[list[StoredWord]] = mapped_column(JSONB, default=list, deferred_group="detail")
+    words: Mapped[list[StoredWord]] = mapped_column(JSONB, default=list, deferred=True)
     # Stems match other inflections; literal words match a prefix while it is being typed.
+    # `scope_lexemes` prepends the start of `user_id` to each lexeme, because the index answers a
+    # prefix query by collecting every row with that prefix, whichever account owns it.
     search_vector: Mapped[str | None] = mapped_column(
         TSVECTOR,
         Computed(
-            f"to_tsvector('{STEMMED_SEARCH_CONFIG}', transcript)"
-            f" || to_tsvector('{LITERAL_SEARCH_CONFIG}', transcript)",
+            f"scope_lexemes(user_id, (to_tsvector('{STEMMED_SEARCH_CONFIG}', transcript)"
+            f" || to_tsvector('{LITERAL_SEARCH_CONFIG}', transcript))::text)::tsvector",
             persisted=True,
         ),
         deferred=True,
@@ -77,3 +95,7 @@ class Message(OwnedRow):
     deleted_at: Mapped[datetime | None]
 
     call: Mapped[Call] = relationship()
+
+
+def is_listed(user_id: uuid.UUID | BindParameter[uuid.UUID]) -> ColumnElement[bool]:
+    return (Message.user_id == user_id) & Message.deleted_at.is_(None)

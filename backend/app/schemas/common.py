@@ -28,8 +28,10 @@ class ResponseSchema(BaseModel):
     @classmethod
     def from_sources(cls, *sources: object, **values: object) -> Self:
         """Take each field from `values`, else from the first of `sources` with that attribute."""
-        for name in cls.model_fields.keys() - values.keys():
-            values[name] = next(getattr(item, name) for item in sources if hasattr(item, name))
+        for source in sources:
+            for name in cls.model_fields:
+                if name not in values and hasattr(source, name):
+                    values[name] = getattr(source, name)
         return cls.model_validate(values)
 
 

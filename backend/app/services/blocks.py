@@ -1,8 +1,10 @@
 """The subscriber's blocked numbers and blocked prefixes."""
 
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import Row, select
+from sqlalchemy.orm import Bundle
 
 from app.core.enums import BlockReason, Resource
 from app.core.errors import ConflictError, ErrorCode
@@ -15,11 +17,20 @@ from app.services.pagination import Page, PageRequest, fetch_page
 from app.services.row_limits import MAX_BLOCK_COUNT, MAX_BLOCKED_PREFIX_COUNT, require_capacity
 from app.services.transactions import commit_changes, lock_profile
 
+LISTED_COLUMNS: Bundle[Row[Any]] = Bundle(
+    "entry",
+    BlockEntry.id,
+    BlockEntry.number_e164,
+    BlockEntry.reason,
+    BlockEntry.blocked_count,
+    BlockEntry.created_at,
+)
 
-def list_blocks(profile: Profile, page_request: PageRequest, *, number: str) -> Page[BlockEntry]:
-    statement = select(BlockEntry).filter_by(user_id=profile.id)
+
+def list_blocks(profile: Profile, page_request: PageRequest, *, number: str) -> Page[Row[Any]]:
+    statement = select(LISTED_COLUMNS).where(BlockEntry.user_id == profile.id)
     if number:
-        statement = statement.filter_by(number_e164=normalize_phone_number(number))
+        statement = statement.where(BlockEntry.number_e164 == normalize_phone_number(number))
     return fetch_page(statement, BlockEntry.created_at, BlockEntry.id, page_request)
 
 

@@ -2,24 +2,43 @@
 
 from dataclasses import dataclass
 from datetime import date, timedelta
+from typing import Any
 
-from sqlalchemy import Date, cast, func, select
-from sqlalchemy.orm import selectinload
+from sqlalchemy import Date, Row, cast, func, select
+from sqlalchemy.orm import Bundle
 
 from app.core.clock import ROME, get_rome_date, get_rome_midnight
 from app.core.enums import CallOutcome
-from app.models import Call, Profile, db
+from app.models import Call, Message, Profile, db
 from app.services.callers import CallerDetails, describe_callers
 from app.services.context import get_current_time, get_settings
 from app.services.pagination import Page, PageRequest, fetch_page
 
 STATISTICS_DAY_COUNT = 7
 
+LISTED_COLUMNS: Bundle[Row[Any]] = Bundle(
+    "call",
+    Call.id,
+    Call.started_at,
+    Call.identified_number,
+    Call.caller_withheld,
+    Call.outcome,
+    Call.greeting_id,
+    Call.block_rule,
+    Call.block_prefix,
+    Call.block_attempt,
+    Bundle("message", Message.id, Message.duration_s, Message.transcript, Message.read),
+)
+
 
 @dataclass(frozen=True)
 class CallEntry:
-    call: Call
+    call: Row[Any]
     caller: CallerDetails
+
+    @property
+    def message(self) -> Row[Any] | None:
+        return self.call.message if self.call.message.id else None
 
 
 @dataclass(frozen=True)
@@ -33,9 +52,9 @@ def list_calls(
     profile: Profile, page_request: PageRequest, *, outcome: CallOutcome | None, number: str | None
 ) -> Page[CallEntry]:
     statement = (
-        select(Call)
+        select(LISTED_COLUMNS)
+        .outerjoin(Call.message)
         .where(Call.user_id == profile.id, Call.outcome.is_not(None))
-        .options(selectinload(Call.message))
     )
     if outcome:
         statement = statement.where(Call.outcome == outcome)

@@ -34,17 +34,24 @@ def fetch_page(
     id_column: InstrumentedAttribute[UUID],
     page_request: PageRequest,
 ) -> Page[ItemT]:
-    if page_request.cursor:
-        position = _decode_cursor(page_request.cursor)
-        statement = statement.where(tuple_(time_column, id_column) < position)
-    rows = db.session.scalars(
-        statement.order_by(time_column.desc(), id_column.desc()).limit(page_request.limit + 1)
-    ).all()
+    statement = order_from_cursor(statement, time_column, id_column, page_request.cursor)
+    rows = db.session.scalars(statement.limit(page_request.limit + 1)).all()
     if len(rows) <= page_request.limit:
         return Page(rows, None)
     last_item = rows[page_request.limit - 1]
     cursor = _encode_cursor(getattr(last_item, time_column.key), getattr(last_item, id_column.key))
     return Page(rows[: page_request.limit], cursor)
+
+
+def order_from_cursor(
+    statement: Select[ItemT],
+    time_column: InstrumentedAttribute[datetime],
+    id_column: InstrumentedAttribute[UUID],
+    cursor: str,
+) -> Select[ItemT]:
+    if cursor:
+        statement = statement.where(tuple_(time_column, id_column) < _decode_cursor(cursor))
+    return statement.order_by(time_column.desc(), id_column.desc())
 
 
 def _encode_cursor(timestamp: datetime, row_id: UUID) -> str:
