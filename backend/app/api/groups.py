@@ -9,7 +9,6 @@ from app.schemas.collections import CollectionQuery, NumberFilterQuery
 from app.schemas.groups import (
     AddedGroupMembers,
     Group,
-    GroupMember,
     GroupMemberPage,
     GroupName,
     GroupPage,
@@ -60,10 +59,7 @@ def delete_group(group_id: UUID) -> Response:
 def list_group_members(group_id: UUID, query: CollectionQuery) -> GroupMemberPage:
     """List a group's members, newest first. Those added together keep their order."""
     page = group_members.list_members(get_current_profile(), group_id, query.to_page_request())
-    items = [
-        GroupMember.from_sources(entry.member, greetings=entry.greetings) for entry in page.items
-    ]
-    return GroupMemberPage(items=items, next_cursor=page.next_cursor)
+    return GroupMemberPage.model_validate(page)
 
 
 @blueprint.post("/groups/<uuid:group_id>/members")

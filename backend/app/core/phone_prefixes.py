@@ -1,7 +1,9 @@
 """Leading parts of E.164 numbers: country codes, area codes and number ranges."""
 
 import re
+from collections.abc import Sequence
 from dataclasses import dataclass
+from functools import cache
 
 import phonenumbers
 
@@ -53,7 +55,8 @@ def get_prefix_country_name(prefix: str) -> str | None:
     return country_name
 
 
-def list_foreign_countries() -> list[Country]:
+@cache
+def list_foreign_countries() -> Sequence[Country]:
     countries = [
         Country(region, ITALIAN_LOCALE.territories[region], prefix)
         for region in phonenumbers.SUPPORTED_REGIONS

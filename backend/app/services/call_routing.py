@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 
 from app.core.caller_identity import CallerIdentity, identify_caller, normalize_trunk_number
 from app.core.enums import CallAction, CallOutcome, Resource
@@ -15,8 +15,17 @@ from app.services.greeting_selection import select_greeting
 from app.services.prompts import SystemPrompt
 from app.services.screening import screen_call
 from app.services.service_numbers import extend_quarantine
-from app.services.transactions import commit_changes
+from app.services.transactions import commit_changes, reload_profile
 from app.services.usage import has_message_slot
+
+LOCK_CALL = select(func.pg_advisory_xact_lock(func.hashtext(bindparam("provider_call_id"))))
+SELECT_CALL = select(Call).filter_by(provider_call_id=bindparam("provider_call_id"))
+LOCK_CALLED_PROFILE = (
+    select(Profile.id)
+    .filter_by(service_number=bindparam("service_number"))
+    # Waits for a concurrent deletion or release, and then finds no row.
+    .with_for_update(key_share=True)
+)
 
 
 @dataclass(frozen=True)
@@ -71,24 +80,19 @@ def route_call(inbound_call: InboundCall) -> CallDecision:
 
 def _find_stored_call(provider_call_id: str) -> Call | None:
     # Concurrent requests for one call wait here, and then find the row of the first.
-    db.session.execute(select(func.pg_advisory_xact_lock(func.hashtext(provider_call_id))))
-    return db.session.scalar(select(Call).where(Call.provider_call_id == provider_call_id))
+    db.session.execute(LOCK_CALL, {"provider_call_id": provider_call_id})
+    return db.session.scalar(SELECT_CALL, {"provider_call_id": provider_call_id})
 
 
 def _lock_called_profile(called_number: str) -> Profile | None:
     service_number = normalize_trunk_number(called_number, get_settings().trunk_number_format)
     if service_number is None:
         return None
-    user_id = db.session.scalar(
-        select(Profile.id)
-        .where(Profile.service_number == service_number)
-        # Waits for a concurrent deletion or release, and then finds no row.
-        .with_for_update(key_share=True)
-    )
+    user_id = db.session.scalar(LOCK_CALLED_PROFILE, {"service_number": service_number})
     if user_id is None:
         extend_quarantine(service_number)
         return None
-    return db.session.get_one(Profile, user_id)
+    return reload_profile(user_id)
 
 
 def _identify_caller(inbound_call: InboundCall) -> CallerIdentity:

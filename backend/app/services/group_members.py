@@ -2,9 +2,11 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import insert, select
+from sqlalchemy import Row, insert, select
+from sqlalchemy.orm import Bundle
 
 from app.core.enums import Resource
 from app.core.errors import ConflictError, ErrorCode, FieldError, InvalidInputError, NotFoundError
@@ -20,10 +22,17 @@ from app.services.transactions import commit_changes, lock_profile
 # Messages and calls show the member's label.
 RESOURCES_WITH_MEMBERS = (Resource.GROUPS, Resource.MESSAGES, Resource.CALLS)
 
+LISTED_COLUMNS: Bundle[Row[Any]] = Bundle(
+    "member", GroupMember.id, GroupMember.number_e164, GroupMember.label, GroupMember.created_at
+)
+
 
 @dataclass(frozen=True)
 class MemberEntry:
-    member: GroupMember
+    id: UUID
+    group_id: UUID
+    number_e164: str
+    label: str | None
     greetings: Sequence[Greeting]
 
 
@@ -41,10 +50,13 @@ class AddedMembers:
 
 def list_members(profile: Profile, group_id: UUID, page_request: PageRequest) -> Page[MemberEntry]:
     group = get_owned_row(Group, profile, group_id)
-    statement = select(GroupMember).filter_by(group_id=group.id)
+    statement = select(LISTED_COLUMNS).where(GroupMember.group_id == group.id)
     page = fetch_page(statement, GroupMember.created_at, GroupMember.id, page_request)
-    greetings = load_number_greetings(profile.id, [member.number_e164 for member in page.items])
-    entries = [MemberEntry(member, greetings.get(member.number_e164, [])) for member in page.items]
+    greetings = load_number_greetings(profile.id, [row.number_e164 for row in page.items])
+    entries = [
+        MemberEntry(row.id, group_id, row.number_e164, row.label, greetings[row.number_e164])
+        for row in page.items
+    ]
     return Page(entries, page.next_cursor)
 
 

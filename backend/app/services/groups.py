@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 
 from app.core.enums import Resource
 from app.core.errors import ConflictError, ErrorCode
@@ -17,6 +17,14 @@ from app.services.group_members import RESOURCES_WITH_MEMBERS
 from app.services.pagination import Page, PageRequest, fetch_page
 from app.services.row_limits import MAX_GROUP_COUNT, require_capacity
 from app.services.transactions import commit_changes, lock_profile
+
+SELECT_GROUP_DETAILS = select(
+    Group.id,
+    select(func.count()).where(GroupMember.group_id == Group.id).scalar_subquery(),
+    select(Greeting.id)
+    .where(is_in_service(Group.user_id), Greeting.target_group_id == Group.id)
+    .scalar_subquery(),
+).where(Group.id.in_(bindparam("ids")))
 
 
 @dataclass(frozen=True)
@@ -33,7 +41,7 @@ def list_groups(profile: Profile, page_request: PageRequest, *, number: str) -> 
             GroupMember.number_e164 == normalize_phone_number(number)
         )
     page = fetch_page(statement, Group.created_at, Group.id, page_request)
-    return Page(_describe_groups(profile.id, page.items), page.next_cursor)
+    return Page(_describe_groups(page.items), page.next_cursor)
 
 
 def create_group(profile: Profile, name: str) -> GroupEntry:
@@ -67,22 +75,13 @@ def _save_name(group: Group, name: str) -> GroupEntry:
     group.name = name
     db.session.add(group)
     db.session.flush()
-    [entry] = _describe_groups(group.user_id, [group])
+    [entry] = _describe_groups([group])
     commit_changes(group.user_id, Resource.GROUPS)
     return entry
 
 
-def _describe_groups(user_id: UUID, groups: Sequence[Group]) -> list[GroupEntry]:
-    count_rows = db.session.execute(
-        select(GroupMember.group_id, func.count())
-        .where(GroupMember.group_id.in_([group.id for group in groups]))
-        .group_by(GroupMember.group_id)
-    )
-    greeting_rows = db.session.execute(
-        select(Greeting.target_group_id, Greeting.id).where(is_in_service(user_id))
-    )
-    member_counts, greeting_ids = dict(count_rows.all()), dict(greeting_rows.all())
-    return [
-        GroupEntry(group, member_counts.get(group.id, 0), greeting_ids.get(group.id))
-        for group in groups
-    ]
+def _describe_groups(groups: Sequence[Group]) -> list[GroupEntry]:
+    """Omits any of `groups` that another transaction has deleted since it was loaded."""
+    rows = db.session.execute(SELECT_GROUP_DETAILS, {"ids": [group.id for group in groups]})
+    details = {group_id: (count, greeting_id) for group_id, count, greeting_id in rows}
+    return [GroupEntry(group, *details[group.id]) for group in groups if group.id in details]

@@ -2,7 +2,7 @@
 
 from typing import Any
 
-from sqlalchemy import Select, func, select
+from sqlalchemy import Select, func
 
 from app.core.errors import ConflictError, ErrorCode
 from app.models import db
@@ -16,7 +16,8 @@ MAX_BLOCKED_PREFIX_COUNT = 200
 
 def require_capacity(rows: Select[Any], max_count: int, added_count: int = 1) -> None:
     """Refuse to grow `rows` beyond `max_count`. The caller holds the profile's lock."""
-    row_count = db.session.scalars(select(func.count()).select_from(rows.subquery())).one()
+    statement = rows.with_only_columns(func.count(), maintain_column_froms=True)
+    row_count = db.session.scalars(statement).one()
     if row_count + added_count > max_count:
         raise ConflictError(
             ErrorCode.LIMIT_EXCEEDED,

@@ -1,9 +1,10 @@
 """The rules that reject a call. Nothing here commits the transaction."""
 
 from dataclasses import dataclass
+from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import func, or_, select, update
+from sqlalchemy import String, Uuid, bindparam, or_, select, update
 
 from app.core.caller_identity import CallerIdentity
 from app.core.enums import BlockReason, BlockRule, SubscriptionStatus
@@ -20,7 +21,27 @@ from app.models import (
 )
 from app.services.greeting_selection import is_in_service
 
+EntryT = TypeVar("EntryT", BlockEntry, BlockedPrefix)
+
 MIN_SPAM_REPORT_COUNT = 5
+
+USER_ID = bindparam("user_id", type_=Uuid())
+NUMBER = bindparam("number", type_=String())
+SELECT_MATCHING_ENTRIES = select(
+    select(BlockEntry.id).filter_by(user_id=USER_ID, number_e164=NUMBER).label("block_id"),
+    select(BlockedPrefix.id)
+    .where(BlockedPrefix.user_id == USER_ID, NUMBER.startswith(BlockedPrefix.prefix))
+    .order_by(BlockedPrefix.prefix.desc())
+    .limit(1)
+    .label("longest_prefix_id"),
+    or_(
+        select(GroupMember)
+        .join(Group)
+        .where(Group.user_id == USER_ID, GroupMember.number_e164 == NUMBER)
+        .exists(),
+        select(Greeting).where(is_in_service(USER_ID), Greeting.target_number == NUMBER).exists(),
+    ).label("is_known_caller"),
+)
 
 
 @dataclass(frozen=True)
@@ -32,16 +53,23 @@ class BlockMatch:
 
 
 def screen_call(profile: Profile, caller: CallerIdentity) -> BlockMatch | None:
-    """Return the rule that rejects `caller`, if any, and count the attempt on its entry."""
+    """Return the rule that rejects `caller`, if any, and count the attempt on its entry.
+
+    The transaction must hold the lock of `profile`, so that the matched entry cannot be deleted.
+    """
     number = caller.number
     # A caller id that is not a phone number, such as 190, matches no entry.
     if number is not None and normalize_phone_number(number) == number:
-        if match := _match_blocked_number(profile.id, number):
-            return match
-        if _is_known_caller(profile.id, number):
+        parameters = {"user_id": profile.id, "number": number}
+        matches = db.session.execute(SELECT_MATCHING_ENTRIES, parameters).one()
+        if matches.block_id:
+            block = _count_attempt(BlockEntry, matches.block_id)
+            return BlockMatch(BlockRule.NUMBER, attempt_number=block.blocked_count)
+        if matches.is_known_caller:
             return None
-        if match := _match_blocked_prefix(profile.id, number):
-            return match
+        if matches.longest_prefix_id:
+            entry = _count_attempt(BlockedPrefix, matches.longest_prefix_id)
+            return BlockMatch(BlockRule.PREFIX, entry.prefix, entry.blocked_count)
         if profile.reject_known_spam and _is_known_spam(number):
             return BlockMatch(BlockRule.KNOWN_SPAM)
     if profile.reject_withheld and caller.is_withheld:
@@ -49,40 +77,9 @@ def screen_call(profile: Profile, caller: CallerIdentity) -> BlockMatch | None:
     return None
 
 
-def _match_blocked_number(user_id: UUID, number: str) -> BlockMatch | None:
-    blocked_count = db.session.scalar(
-        update(BlockEntry)
-        .where(BlockEntry.user_id == user_id, BlockEntry.number_e164 == number)
-        .values(blocked_count=BlockEntry.blocked_count + 1)
-        .returning(BlockEntry.blocked_count)
-    )
-    return BlockMatch(BlockRule.NUMBER, attempt_number=blocked_count) if blocked_count else None
-
-
-def _match_blocked_prefix(user_id: UUID, number: str) -> BlockMatch | None:
-    number_prefixes = [number[:length] for length in range(1, len(number) + 1)]
-    longest_prefix = select(func.max(BlockedPrefix.prefix)).where(
-        BlockedPrefix.user_id == user_id, BlockedPrefix.prefix.in_(number_prefixes)
-    )
-    entry = db.session.scalar(
-        update(BlockedPrefix)
-        .where(BlockedPrefix.user_id == user_id)
-        .where(BlockedPrefix.prefix == longest_prefix.scalar_subquery())
-        .values(blocked_count=BlockedPrefix.blocked_count + 1)
-        .returning(BlockedPrefix)
-    )
-    return BlockMatch(BlockRule.PREFIX, entry.prefix, entry.blocked_count) if entry else None
-
-
-def _is_known_caller(user_id: UUID, number: str) -> bool:
-    """Return whether `number` is a group member or has its own greeting."""
-    membership = (
-        select(GroupMember)
-        .join(Group)
-        .where(Group.user_id == user_id, GroupMember.number_e164 == number)
-    )
-    greeting = select(Greeting).where(is_in_service(user_id), Greeting.target_number == number)
-    return db.session.scalars(select(or_(membership.exists(), greeting.exists()))).one()
+def _count_attempt(model: type[EntryT], entry_id: UUID) -> EntryT:
+    statement = update(model).filter_by(id=entry_id).values(blocked_count=model.blocked_count + 1)
+    return db.session.scalars(statement.returning(model)).one()
 
 
 def _is_known_spam(number: str) -> bool:

@@ -1,15 +1,22 @@
 """Sessions. An access token is a JWT whose subject is the id of a session row."""
 
+from collections.abc import Sequence
 from datetime import timedelta
 from uuid import UUID, uuid4
 
 from flask_jwt_extended import create_access_token
-from sqlalchemy import delete, select, update
+from sqlalchemy import bindparam, delete, select, update
 
 from app.models import AuthSession, db
 from app.services.context import get_current_time
 
 SESSION_LIFETIME = timedelta(days=90)
+
+IS_UNEXPIRED = AuthSession.expires_at > bindparam("now")
+SELECT_SESSION = select(AuthSession).where(AuthSession.id == bindparam("id"), IS_UNEXPIRED)
+SELECT_SESSION_IDS = select(AuthSession.id).where(
+    AuthSession.user_id == bindparam("user_id"), IS_UNEXPIRED
+)
 
 
 def start_session(user_id: UUID) -> str:
@@ -22,11 +29,12 @@ def start_session(user_id: UUID) -> str:
 
 
 def find_session(session_id: UUID) -> AuthSession | None:
-    return db.session.scalar(
-        select(AuthSession).where(
-            AuthSession.id == session_id, AuthSession.expires_at > get_current_time()
-        )
-    )
+    return db.session.scalar(SELECT_SESSION, {"id": session_id, "now": get_current_time()})
+
+
+def list_session_ids(user_id: UUID) -> Sequence[UUID]:
+    parameters = {"user_id": user_id, "now": get_current_time()}
+    return db.session.scalars(SELECT_SESSION_IDS, parameters).all()
 
 
 def renew_session(session_id: UUID) -> str:
