@@ -49,7 +49,7 @@ def record_forwarding_deactivation(profile: Profile) -> None:
 
 
 def update_preferences(profile: Profile, preferences: Mapping[str, bool]) -> None:
-    require_active_subscription(profile)
+    require_active_subscription(lock_profile(profile.id))
     for name, is_enabled in preferences.items():
         setattr(profile, name, is_enabled)
     commit_changes(profile.id, Resource.ME)

@@ -1,7 +1,10 @@
 import pytest
+from sqlalchemy import delete
 
 from app.core.enums import Plan, SubscriptionStatus
+from app.models import Profile
 from tests.support.clients import get_error
+from tests.support.races import commit_during_request
 
 
 def update_line(subscriber, phone_number, network="tim"):
@@ -91,3 +94,13 @@ def test_preference_update_cannot_set_other_profile_fields(subscriber):
     response = subscriber.patch("/me/preferences", json={"forwarding_verified": True})
 
     assert get_error(response) == (422, "validation_failed")
+
+
+def test_preference_change_during_an_account_deletion_is_not_found(app, subscriber):
+    response = commit_during_request(
+        app,
+        delete(Profile),
+        lambda: subscriber.patch("/me/preferences", json={"reject_withheld": True}),
+    )
+
+    assert get_error(response) == (404, "not_found")
