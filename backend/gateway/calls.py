@@ -70,9 +70,9 @@ class CallHandler:
                 if decision.call_id:
                     structlog.contextvars.bind_contextvars(call_id=str(decision.call_id))
                     entry = self._spool.create_entry(decision.call_id)
-                logger.info("call_decided", action=decision.action)
                 if decision.action == "reject":
                     dialog.decline_call()
+                    logger.info("call_declined")
                 else:
                     await self._answer_call(dialog, stream, decision, entry)
         except ApiError as error:
@@ -94,8 +94,10 @@ class CallHandler:
         decision: AnswerDecision,
         entry: SpoolEntry | None,
     ) -> None:
-        prompt = PROMPT_PADDING + await self._load_prompt(decision) + PROMPT_PADDING
+        speech = await self._load_prompt(decision)
         await dialog.answer_call(stream)
+        logger.info("call_answered", action=decision.action)
+        prompt = PROMPT_PADDING + speech + PROMPT_PADDING
         if decision.action == "record" and entry:
             await dialog.wait_for(stream.play_audio(prompt + BEEP))
             await record_message(dialog, stream, Recorder(entry.file, decision.max_duration_s))

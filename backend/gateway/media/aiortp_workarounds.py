@@ -1,27 +1,14 @@
-"""Every place where the gateway departs from the behaviour of aiortp 0.8.
+"""Corrections to the parts of aiortp 0.8 that the gateway uses.
 
 The gateway composes aiortp's public parts instead of using `RTPSession`, which runs a timer for
 each call and wakes the event loop for each packet.
 """
 
-import socket
-import time
-from contextlib import suppress
-
-from aiortp import Codec, JitterBuffer, JitterFrame, PayloadType, RtpPacket, RtpTransport
+from aiortp import Codec, JitterBuffer, JitterFrame, PayloadType, RtpPacket
 from aiortp.codecs import PcmaCodec, PcmuCodec
 from aiortp.jitterbuffer import MAX_MISORDER
 from aiortp.utils import uint16_add
 
-from gateway.metrics import UNTRUSTED_DATAGRAMS
-from gateway.network import Address, TrunkNetworks
-
-MAX_DATAGRAM_BYTES = 2048
-# Holds 25 s of audio while the process is stalled, or 10 s where net.core.rmem_max is 208 KiB.
-RECEIVE_BUFFER_BYTES = 512 * 1024
-# Enough to empty that buffer, yet a flood cannot block the event loop.
-MAX_DATAGRAMS_PER_POLL = 1500
-SOURCE_TIMEOUT_S = 1
 JITTER_BUFFER_CAPACITY = 128
 REORDER_DEPTH = 4
 TIMESTAMP_MODULUS = 2**32
@@ -42,20 +29,27 @@ CODECS: dict[int, Codec] = {PayloadType.PCMA: StandardPcmaCodec(), PayloadType.P
 
 
 class FlushableJitterBuffer:
-    """aiortp's buffer never releases the last frames of a stream, which clips the last word."""
+    """aiortp's buffer never releases the last frames of a stream, which clips the last word.
+
+    It also takes half of the decoding time, so packets bypass it until one is out of sequence.
+    """
 
     def __init__(self) -> None:
-        self._buffer = JitterBuffer(JITTER_BUFFER_CAPACITY, REORDER_DEPTH, skip_audio_gaps=True)
+        self._buffer: JitterBuffer | None = None
         self._highest_sequence_number: int | None = None
 
     def add_packet(self, packet: RtpPacket) -> JitterFrame | None:
         """Store `packet` and return the next frame in sequence, once it is due."""
-        highest = self._highest_sequence_number
-        if highest is None or not 0 < uint16_add(highest, -packet.sequence_number) < MAX_MISORDER:
-            self._highest_sequence_number = packet.sequence_number
+        sequence_number, highest = packet.sequence_number, self._highest_sequence_number
+        if highest is None or (not self._buffer and sequence_number == uint16_add(highest, 1)):
+            self._highest_sequence_number = sequence_number
+            return JitterFrame(packet.payload, packet.timestamp)
+        self._buffer = self._buffer or create_jitter_buffer(last_sequence_number=highest)
+        if not 0 < uint16_add(highest, -sequence_number) < MAX_MISORDER:
+            self._highest_sequence_number = sequence_number
         # aiortp ends a frame only at a new timestamp, and some senders never advance theirs.
         # Inside the buffer, the sequence number makes each timestamp unique.
-        packet.timestamp += packet.sequence_number * TIMESTAMP_MODULUS
+        packet.timestamp += sequence_number * TIMESTAMP_MODULUS
         if frame := self._buffer.add(packet)[1]:
             frame.timestamp %= TIMESTAMP_MODULUS
         return frame
@@ -69,50 +63,13 @@ class FlushableJitterBuffer:
             self.add_packet(RtpPacket(sequence_number=uint16_add(highest, step)))
             for step in range(1, 2 * REORDER_DEPTH + 1)
         ]
-        self._buffer.reset()
-        self._highest_sequence_number = None
+        self._buffer = self._highest_sequence_number = None
         return [frame for frame in frames if frame and frame.data]
 
 
-class PolledTransport(RtpTransport):
-    """Reads its socket in batches, and only from one trunk address at a time.
-
-    aiortp's own transport accepts any sender and answers STUN requests from anywhere.
-    """
-
-    def __init__(self, rtp_socket: socket.socket, trunk: TrunkNetworks) -> None:
-        self.source: Address | None = None
-        self._source_expires_at = 0.0
-        self._socket = rtp_socket
-        self._socket.setsockopt(socket.SOL_SOCKET, socket.SO_RCVBUF, RECEIVE_BUFFER_BYTES)
-        self._trunk = trunk
-
-    def send(self, data: bytes, addr: Address | None = None) -> None:
-        if addr:
-            # A datagram that cannot be sent is ordinary packet loss.
-            with suppress(OSError):
-                self._socket.sendto(data, addr)
-
-    def read_datagrams(self, signalled_address: Address | None) -> list[bytes]:
-        """Return the RTP datagrams that arrived since the last call.
-
-        The current source is replaced by `signalled_address` at any time, and by another trunk
-        address only after SOURCE_TIMEOUT_S, so that a stray stream cannot mix into a message.
-        """
-        now = time.monotonic()
-        datagrams = []
-        for _ in range(MAX_DATAGRAMS_PER_POLL):
-            try:
-                datagram, source = self._socket.recvfrom(MAX_DATAGRAM_BYTES)
-            except BlockingIOError:
-                break
-            if source != self.source:
-                if source not in self._trunk:
-                    UNTRUSTED_DATAGRAMS.labels("rtp").inc()
-                    continue
-                if source != signalled_address and now < self._source_expires_at:
-                    continue
-                self.source = source
-            self._source_expires_at = now + SOURCE_TIMEOUT_S
-            datagrams.append(datagram)
-        return datagrams
+def create_jitter_buffer(last_sequence_number: int) -> JitterBuffer:
+    """Return an empty buffer that expects the packet after `last_sequence_number`."""
+    buffer = JitterBuffer(JITTER_BUFFER_CAPACITY, REORDER_DEPTH, skip_audio_gaps=True)
+    buffer.mark_non_media(last_sequence_number)
+    buffer.remove(1)
+    return buffer

@@ -10,6 +10,7 @@ from contextlib import contextmanager
 from aiortp import MediaClock
 
 from gateway.media.pcm import FRAME_DURATION_S
+from gateway.media.polled_socket import PolledSocket
 from gateway.media.stream import MediaStream
 from gateway.network import TrunkNetworks
 
@@ -32,9 +33,8 @@ class MediaEngine:
     def open_stream(self) -> Iterator[MediaStream]:
         """Raise OSError if no port or file descriptor is free."""
         with socket.socket(socket.AF_INET, socket.SOCK_DGRAM) as rtp_socket:
-            rtp_socket.setblocking(False)
             self._bind_free_port(rtp_socket)
-            stream = MediaStream(rtp_socket, self._trunk)
+            stream = MediaStream(PolledSocket(rtp_socket, self._trunk))
             self._streams.add(stream)
             try:
                 yield stream

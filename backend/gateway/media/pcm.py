@@ -27,8 +27,11 @@ def convert_to_amplitude(level_dbfs: float) -> int:
 
 
 def measure_peak(pcm: bytes) -> int:
-    # -32768 has no absolute value in 16 bits.
-    return int(np.abs(np.frombuffer(pcm, SAMPLE_TYPE), dtype=np.int32).max(initial=0))
+    if not pcm:
+        return 0
+    samples = np.frombuffer(pcm, SAMPLE_TYPE)
+    # On short arrays, argmax and argmin have less overhead than max and min.
+    return max(samples.item(samples.argmax()), -samples.item(samples.argmin()))
 
 
 def generate_silence(duration_s: float) -> bytes:

@@ -1,27 +1,32 @@
 """The RTP stream of one call, in both directions."""
 
 import asyncio
-import socket
 from collections.abc import Callable, Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass
+from functools import lru_cache
 
-from aiortp import PayloadType
-from aiortp.sender import RtpSender
-from aiortp.utils import random32, uint32_add
+from aiortp.utils import random32
+from rtpsynth.RtpSynth import RtpSynth, set_randfunc
 
-from gateway.media.aiortp_workarounds import CODECS, PolledTransport
+from gateway.media.aiortp_workarounds import CODECS
 from gateway.media.decoder import RtpDecoder
-from gateway.media.pcm import FRAME_BYTES, FRAME_SAMPLES
-from gateway.network import Address, TrunkNetworks
+from gateway.media.pcm import FRAME_BYTES, FRAME_DURATION_S, FRAME_SAMPLES, SAMPLE_RATE_HZ
+from gateway.media.polled_socket import PolledSocket
+from gateway.network import Address
 
 # A tick lasts one frame. Nobody listens live, so inbound packets wait in the socket for 500 ms.
 TICKS_PER_POLL = 25
 # Trunks drop a call that sends no RTP. One silent frame a second prevents that.
 TICKS_PER_KEEP_ALIVE = 50
+# Most calls hear one of the few system prompts.
+MAX_ENCODED_PROMPTS = 8
 SILENT_PAYLOADS = {
     payload_type: codec.encode(bytes(FRAME_BYTES)) for payload_type, codec in CODECS.items()
 }
+
+# rtpsynth's own generator is unseeded, so every process would choose the same SSRCs.
+set_randfunc(random32)
 
 
 @dataclass(frozen=True)
@@ -34,19 +39,28 @@ class RemoteMedia:
     accepts_audio: bool
 
 
+@lru_cache(maxsize=MAX_ENCODED_PROMPTS)
+def encode_frames(pcm: bytes, payload_type: int) -> list[bytes]:
+    payload = CODECS[payload_type].encode(pcm + bytes(-len(pcm) % FRAME_BYTES))
+    offsets = range(0, len(payload), FRAME_SAMPLES)
+    return [payload[offset : offset + FRAME_SAMPLES] for offset in offsets]
+
+
 class Playback:
     def __init__(self, pcm: bytes) -> None:
         self.finished: asyncio.Future[None] = asyncio.Future()
-        self._pcm = pcm + bytes(-len(pcm) % FRAME_BYTES)
-        self._payloads: dict[int, bytes] = {}
-        self._offset = 0
+        self._pcm = pcm
+        self._payload_type: int | None = None
+        self._frames: list[bytes] = []
+        self._frame_index = -1
 
-    def read_frame(self, payload_type: int) -> bytes:
-        """Return the next frame, empty at the end. A re-INVITE can change `payload_type`."""
-        if payload_type not in self._payloads:
-            self._payloads[payload_type] = CODECS[payload_type].encode(self._pcm)
-        self._offset += FRAME_SAMPLES
-        return self._payloads[payload_type][self._offset - FRAME_SAMPLES : self._offset]
+    def read_frame(self, payload_type: int) -> bytes | None:
+        """Return the next frame, or None at the end. A re-INVITE can change `payload_type`."""
+        if payload_type != self._payload_type:
+            self._payload_type = payload_type
+            self._frames = encode_frames(self._pcm, payload_type)
+        self._frame_index += 1
+        return self._frames[self._frame_index] if self._frame_index < len(self._frames) else None
 
 
 @dataclass(frozen=True)
@@ -56,23 +70,20 @@ class Capture:
 
 
 class MediaStream:
-    def __init__(self, rtp_socket: socket.socket, trunk: TrunkNetworks) -> None:
-        self.port: int = rtp_socket.getsockname()[1]
-        self._trunk = trunk
-        self._transport = PolledTransport(rtp_socket, trunk)
-        self._sender = RtpSender(self._transport, PayloadType.PCMA, enable_history=False)
-        self._initial_timestamp = random32()
+    def __init__(self, polled_socket: PolledSocket) -> None:
+        self.port = polled_socket.port
+        self._socket = polled_socket
+        # sippy's packetizer is written in C, and several times faster than aiortp's `RtpSender`.
+        self._packetizer = RtpSynth(SAMPLE_RATE_HZ, round(FRAME_DURATION_S * 1000))
         self._remote: RemoteMedia | None = None
-        self._signalled_address: Address | None = None
         self._playback: Playback | None = None
         self._capture: Capture | None = None
         self._tick_count = 0
-        self._last_send_tick = -1
+        self._last_send_tick = 0
 
     def set_remote(self, remote: RemoteMedia) -> None:
         self._remote = remote
-        # A trunk behind NAT signals a private address. Audio then goes to the source of its own.
-        self._signalled_address = remote.address if remote.address in self._trunk else None
+        self._socket.set_signalled_address(remote.address)
 
     def play_audio(self, pcm: bytes) -> asyncio.Future[None]:
         """Send `pcm` in real time. The result is done once its last frame has played."""
@@ -84,6 +95,7 @@ class MediaStream:
         self, on_audio: Callable[[bytes], None], on_digit: Callable[[str], None]
     ) -> Iterator[None]:
         """Pass on what the caller sends. `on_audio` runs at each poll, even with no audio."""
+        self._socket.enlarge_receive_buffer()
         # This poll discards what arrived before the capture.
         self._poll_socket()
         decoder = RtpDecoder(on_digit)
@@ -114,19 +126,18 @@ class MediaStream:
             playback.finished.set_result(None)
 
     def _send_payload(self, payload: bytes, remote: RemoteMedia) -> None:
-        follows_pause = self._tick_count - self._last_send_tick > 1
+        if not remote.accepts_audio:
+            return
+        if skipped_frame_count := self._tick_count - self._last_send_tick - 1:
+            # After a pause the timestamp jumps and the marker bit is set (RFC 3551, section 4.1).
+            self._packetizer.skip(skipped_frame_count)
+            self._packetizer.set_mbt(True)
         self._last_send_tick = self._tick_count
-        if remote.accepts_audio:
-            self._sender.send_raw(
-                remote.payload_type,
-                payload,
-                timestamp=uint32_add(self._initial_timestamp, self._tick_count * FRAME_SAMPLES),
-                marker=follows_pause,
-                addr=self._signalled_address or self._transport.source,
-            )
+        datagram = self._packetizer.next_pkt(len(payload), remote.payload_type, payload)
+        self._socket.send_datagram(datagram)
 
     def _poll_socket(self) -> None:
-        datagrams = self._transport.read_datagrams(self._signalled_address)
+        datagrams = self._socket.read_datagrams()
         if self._capture and self._remote:
             pcm = self._capture.decoder.decode_datagrams(datagrams, self._remote.dtmf_payload_type)
             self._capture.on_audio(pcm)

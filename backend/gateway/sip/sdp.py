@@ -9,7 +9,7 @@ from sippy.SdpMediaDescription import SdpMediaDescription
 
 from gateway.media.aiortp_workarounds import CODECS
 from gateway.media.stream import RemoteMedia
-from gateway.sip.sippy_workarounds import LenientSdpBody, read_body_parts
+from gateway.sip.sippy_workarounds import SDP_CONTENT_TYPE, LenientSdpBody, read_body_parts
 
 DTMF_ENCODING = "telephone-event/8000"
 DTMF_RTPMAP_PATTERN = re.compile(rf"a=rtpmap:([0-9]{{2,3}}) {DTMF_ENCODING}", re.IGNORECASE)
@@ -57,7 +57,7 @@ def parse_sdp(body: MsgBody | None) -> LenientSdpBody:
     if body is None:
         raise UnsupportedMediaError("message has no body")
     try:
-        return LenientSdpBody(read_body_parts(body)["application/sdp"])
+        return LenientSdpBody(read_body_parts(body)[SDP_CONTENT_TYPE])
     # sippy's parsers raise whichever built-in exception the malformed text leads to.
     except Exception as error:
         raise UnsupportedMediaError("body contains no valid SDP") from error

@@ -40,6 +40,7 @@ from sippy.UaStateConnected import UaStateConnected
 from gateway.network import Address
 
 TIMER_RESOLUTION_S = 0.1
+SDP_CONTENT_TYPE = "application/sdp"
 # sippy decodes datagrams as UTF-8, so a Latin-1 display name or a binary ISUP body loses the call.
 # Code page 437 maps each byte to one character and back. Latin-1 does too, but it turns the
 # byte 0x85 into a character at which sippy splits lines.
@@ -65,6 +66,8 @@ def read_body_parts(body: MsgBody) -> dict[str, str]:
 
     sippy's multipart parser raises on a space before `boundary`, a quoted boundary and a preamble.
     """
+    if str(body.mtype) == SDP_CONTENT_TYPE:
+        return {SDP_CONTENT_TYPE: str(body)}
     message = email.message_from_string(f"Content-Type: {body.mtype}\r\n\r\n{body}")
     parts = (part for part in message.walk() if not part.is_multipart())
     return {part.get_content_type(): str(part.get_payload()) for part in parts}

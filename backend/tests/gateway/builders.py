@@ -1,10 +1,14 @@
 """Settings and SIP messages for the gateway's unit tests."""
 
+from ipaddress import IPv4Network
+
+from gateway.network import TrunkNetworks
 from gateway.settings import GatewaySettings
 from tests.support.gateway.scenario import CALLER_NUMBER, SERVICE_NUMBER
 from tests.support.gateway.telephony_server import TELEPHONY_SECRET
 
 TRUNK_ADDRESS = ("127.0.0.1", 5070)
+TRUNK_NETWORKS = TrunkNetworks([IPv4Network("127.0.0.1")])
 DEFAULT_HEADERS = {
     "Via": "SIP/2.0/UDP 127.0.0.1:5070;branch=z9hG4bK-1",
     "From": f"<sip:{CALLER_NUMBER}@trunk>;tag=1",

@@ -1,8 +1,7 @@
 """A trunk that exchanges datagrams with a SIP endpoint in memory, without a socket."""
 
-from gateway.network import TrunkNetworks
 from gateway.sip.endpoint import SipEndpoint
-from tests.gateway.builders import TRUNK_ADDRESS, create_settings
+from tests.gateway.builders import TRUNK_ADDRESS, TRUNK_NETWORKS, create_settings
 
 
 class MemoryTrunk:
@@ -12,8 +11,7 @@ class MemoryTrunk:
         self.dialogs = []
         self.received_messages = []
         settings = create_settings()
-        networks = TrunkNetworks(settings.trunk_addresses)
-        self._endpoint = SipEndpoint(settings, networks, self.dialogs.append, lambda: True)
+        self._endpoint = SipEndpoint(settings, TRUNK_NETWORKS, self.dialogs.append, lambda: True)
         self._endpoint.connection_made(self)
 
     def send_message(self, text):

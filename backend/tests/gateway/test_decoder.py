@@ -35,10 +35,21 @@ def test_audio_is_exact_at_any_packet_size(packet_samples):
     assert audio == EXPECTED_AUDIO
 
 
-def test_duplicate_packets_are_dropped():
+@pytest.mark.parametrize("duplicate_count", [1, 10])
+def test_duplicate_packets_are_dropped(duplicate_count):
     datagrams = RtpPacketizer().packetize_audio(TONE)
 
-    audio, _ = decode_stream(datagrams[:50] + datagrams[40:])
+    audio, _ = decode_stream(datagrams[:50] + datagrams[50 - duplicate_count :])
+
+    assert audio == EXPECTED_AUDIO
+
+
+@pytest.mark.parametrize("index", [1, 18, 19, 95], ids=["second", "before wrap", "at wrap", "end"])
+def test_packet_that_is_80_ms_late_is_put_back_in_order(index):
+    datagrams = RtpPacketizer().packetize_audio(TONE)
+    datagrams.insert(index + 4, datagrams.pop(index))
+
+    audio, _ = decode_stream(datagrams)
 
     assert audio == EXPECTED_AUDIO
 
