@@ -5,6 +5,7 @@ import { QUERY_CACHE_KEY } from '../../api/queryPersistence';
 import { setThemePreference, usePreferencesStore } from '../../store/preferences';
 import { endSession } from '../../store/session';
 import { buildMe } from '../support/builders';
+import { advanceSeconds } from '../support/clock';
 import { server } from '../support/fakeServer';
 import { getLatestSocket } from '../support/fakeSocket';
 import { pressButton } from '../support/interactions';
@@ -25,8 +26,6 @@ async function launchWithoutAccountData() {
   await services.tokenStorage.saveToken(STORED_TOKEN);
   await launchApp(services);
 }
-
-afterEach(() => jest.useRealTimers());
 
 test('a launch renews the stored token', async () => {
   const { tokenStorage } = await renderApp();
@@ -94,13 +93,12 @@ describe('sign-out', () => {
   });
 
   test('removes the cached lists, even with a write pending', async () => {
-    jest.useFakeTimers();
     const services = await renderApp();
     await waitUntilCached(services, 'giulia@example.com');
     await emitChanged('me');
 
     act(endSession);
-    await act(() => jest.advanceTimersByTimeAsync(5000));
+    await advanceSeconds(5);
 
     expect(services.offlineCache.getItem(QUERY_CACHE_KEY)).toBeNull();
   });

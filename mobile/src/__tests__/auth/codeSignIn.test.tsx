@@ -1,5 +1,6 @@
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { advanceSeconds } from '../support/clock';
 import { server } from '../support/fakeServer';
 import { pressButton } from '../support/interactions';
 import { getCurrentRoute, renderApp } from '../support/renderApp';
@@ -17,7 +18,6 @@ beforeEach(() => {
   server.respond('POST /auth/code');
   server.respond('POST /auth/verify', { access_token: 'new-token' });
 });
-afterEach(() => jest.useRealTimers());
 
 test('the address is trimmed and lower-cased', async () => {
   await renderApp({ isSignedIn: false });
@@ -117,12 +117,11 @@ test('a new code cannot be requested during the countdown', async () => {
 });
 
 test('a new code can be requested after the countdown', async () => {
-  jest.useFakeTimers();
   await renderApp({ isSignedIn: false });
   await requestCode();
   await screen.findByLabelText('Codice di 6 cifre');
 
-  act(() => jest.advanceTimersByTime(30_000));
+  await advanceSeconds(30);
   await pressButton('Invia un nuovo codice');
 
   expect(await screen.findByText('Ti ho inviato un nuovo codice.')).toBeOnTheScreen();

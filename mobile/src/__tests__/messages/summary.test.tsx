@@ -1,13 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import dayjs from 'dayjs';
 
 import { buildMe } from '../support/builders';
+import { START_TIME } from '../support/clock';
 import { server } from '../support/fakeServer';
 import { pressButton } from '../support/interactions';
 import { buildMessage, serveMessages } from '../support/messages';
 import { getCurrentRoute, renderApp, returnToForeground } from '../support/renderApp';
 
-function buildBasicMe(usedCount: number, resetsAt = dayjs().add(1, 'day')) {
+function buildBasicMe(usedCount: number, resetsAt = START_TIME.add(1, 'day')) {
   return buildMe({
     subscription: { plan: 'basic_year' },
     usage: { full_messages: usedCount, message_limit: 3, resets_at: resetsAt.toISOString() },
@@ -40,7 +40,7 @@ describe('the summary card', () => {
   });
 
   test('resets the counter when the day ends', async () => {
-    await renderApp({ me: buildBasicMe(3, dayjs()) });
+    await renderApp({ me: buildBasicMe(3, START_TIME) });
 
     server.respond('GET /me', buildBasicMe(0));
 

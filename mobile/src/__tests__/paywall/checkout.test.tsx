@@ -1,9 +1,10 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import { buildTransaction } from '../../../dev/fakes/billing';
 import type { FakeSettings } from '../../../dev/fakes/settings';
 import { serveAccountUpdate, UNSUBSCRIBED_ACCOUNT } from '../support/accounts';
 import { buildMe } from '../support/builders';
+import { advanceSeconds } from '../support/clock';
 import { server } from '../support/fakeServer';
 import { pressButton } from '../support/interactions';
 import { getCurrentRoute, renderApp, setConnected } from '../support/renderApp';
@@ -24,7 +25,6 @@ async function purchasePlan(settings?: FakeSettings) {
 }
 
 beforeEach(() => serveAccountUpdate(PURCHASES_ROUTE, buildMe()));
-afterEach(() => jest.useRealTimers());
 
 describe('purchase', () => {
   test('a paid transaction is registered and then finished', async () => {
@@ -87,24 +87,22 @@ describe('purchase', () => {
   });
 
   test('the spinner of an unresponsive store ends with a timeout', async () => {
-    jest.useFakeTimers();
     await purchasePlan({ purchaseOutcome: 'unresponsive' });
     await screen.findByRole('button', { name: 'Attendo lo store…', busy: true });
 
-    await act(() => jest.advanceTimersByTimeAsync(60_000));
+    await advanceSeconds(60);
 
     expect(await screen.findByText(/Lo store non ha ancora risposto/)).toBeOnTheScreen();
   });
 
   test('a payment that ends after the timeout still activates the plan', async () => {
-    jest.useFakeTimers();
     const { billing } = await openPaywall();
     const { purchase } = billing;
     billing.purchase = (plan) =>
       new Promise((resolve) => setTimeout(() => resolve(purchase(plan)), 90_000));
 
     await pressButton(/^Abbonati/);
-    await act(() => jest.advanceTimersByTimeAsync(90_000));
+    await advanceSeconds(90);
 
     expect(await screen.findByText(SUCCESS_TITLE)).toBeOnTheScreen();
   });

@@ -1,14 +1,13 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import { EXPIRED_ACCOUNT, UNSUBSCRIBED_ACCOUNT } from '../support/accounts';
 import { buildMe } from '../support/builders';
+import { advanceSeconds } from '../support/clock';
 import { server } from '../support/fakeServer';
 import { pressButton } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 
 const route = { name: 'Paywall' } as const;
-
-afterEach(() => jest.useRealTimers());
 
 test.each([
   ['Premium annuale', 'Abbonati a 29,99 € all’anno', 'Messaggi e trascrizioni illimitati'],
@@ -51,10 +50,9 @@ test('the prices load on a retry after the store was unreachable', async () => {
 });
 
 test('loading the prices times out', async () => {
-  jest.useFakeTimers();
   await renderApp({ me: UNSUBSCRIBED_ACCOUNT, storeState: 'unresponsive' });
 
-  await act(() => jest.advanceTimersByTimeAsync(15_000));
+  await advanceSeconds(15);
 
   expect(await screen.findByText('Lo store non risponde')).toBeOnTheScreen();
 });

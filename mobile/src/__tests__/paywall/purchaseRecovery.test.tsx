@@ -4,6 +4,7 @@ import { createFakeServices } from '../../../dev/fakes';
 import { buildTransaction } from '../../../dev/fakes/billing';
 import { serveAccountUpdate, UNSUBSCRIBED_ACCOUNT } from '../support/accounts';
 import { buildMe } from '../support/builders';
+import { advanceSeconds } from '../support/clock';
 import { server } from '../support/fakeServer';
 import { pressButton } from '../support/interactions';
 import { renderApp, returnToForeground, setConnected } from '../support/renderApp';
@@ -27,7 +28,6 @@ async function launchWithFailedRegistration() {
 }
 
 beforeEach(() => serveAccountUpdate(PURCHASES_ROUTE, buildMe()));
-afterEach(() => jest.useRealTimers());
 
 test('a purchase paid before the app was killed is completed at launch', async () => {
   await launchWithEntitlement();
@@ -64,20 +64,18 @@ test('a failed registration is repeated on reconnection', async () => {
 });
 
 test('a failed registration is repeated after 30 seconds', async () => {
-  jest.useFakeTimers();
   await launchWithFailedRegistration();
 
-  await act(() => jest.advanceTimersByTimeAsync(30_000));
+  await advanceSeconds(30);
 
   expect(await screen.findByText(SUCCESS_TITLE)).toBeOnTheScreen();
 });
 
 test('the transaction of another account is not retried', async () => {
-  jest.useFakeTimers();
   server.fail(PURCHASES_ROUTE, 409, 'transaction_in_use');
   await launchWithEntitlement();
 
-  await act(() => jest.advanceTimersByTimeAsync(60_000));
+  await advanceSeconds(60);
 
   expect(server.getRequests(PURCHASES_ROUTE)).toHaveLength(1);
 });

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import dayjs from 'dayjs';
 
 import { EXPIRED_ACCOUNT, serveAccountUpdate } from '../support/accounts';
 import { buildMe } from '../support/builders';
+import { START_TIME } from '../support/clock';
 import { pressButton } from '../support/interactions';
 import { getCurrentRoute, setConnected } from '../support/renderApp';
 import { renderSettingsTab } from './renderSettingsTab';
@@ -18,7 +18,7 @@ test.each([
 });
 
 test('the line row shows the time of the last forwarded call', async () => {
-  const me = buildMe({ last_forwarded_call_at: dayjs().subtract(5, 'minute').toISOString() });
+  const me = buildMe({ last_forwarded_call_at: START_TIME.subtract(5, 'minute').toISOString() });
 
   await renderSettingsTab({ me });
 

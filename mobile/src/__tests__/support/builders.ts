@@ -1,6 +1,5 @@
-import dayjs from 'dayjs';
-
 import type { Me } from '../../api/me';
+import { START_TIME } from './clock';
 
 type NestedField = 'subscription' | 'usage' | 'preferences';
 type MeOverrides = Partial<Omit<Me, NestedField>> & { [Field in NestedField]?: Partial<Me[Field]> };
@@ -24,14 +23,14 @@ export function buildMe({ subscription, usage, preferences, ...fields }: MeOverr
     subscription: {
       plan: 'premium_year',
       status: 'active',
-      period_end: dayjs().add(6, 'month').toISOString(),
+      period_end: START_TIME.add(6, 'month').toISOString(),
       store: 'apple',
       auto_renews: true,
       ...subscription,
     },
     usage: {
-      date: dayjs().format('YYYY-MM-DD'),
-      resets_at: dayjs().add(1, 'day').toISOString(),
+      date: START_TIME.format('YYYY-MM-DD'),
+      resets_at: START_TIME.add(1, 'day').toISOString(),
       full_messages: 0,
       message_limit: null,
       answered_call_count: 0,

@@ -5,7 +5,7 @@ interface SocketOptions {
 }
 
 /** The part of a Socket.IO client that the app uses. `receive` plays the server's side. */
-export class FakeSocket {
+class FakeSocket {
   active = true;
   token: string | null = null;
   private readonly listeners = new Map<string, Listener>();

@@ -9,6 +9,7 @@ import type { Resource } from '../../api/resources';
 import { App } from '../../App';
 import { navigationRef } from '../../navigation/navigationRef';
 import type { RootStackParamList } from '../../navigation/types';
+import { START_TIME } from './clock';
 import { server } from './fakeServer';
 import { getLatestSocket } from './fakeSocket';
 
@@ -28,10 +29,9 @@ interface RenderOptions extends FakeSettings {
   route?: Route;
 }
 
-// TanStack Query, React Navigation and FlashList set state from their own timers, which a test
-// cannot wrap in `act`. This turns off React's warning for such updates; `act` itself still works.
+// Timers then fire only while a test waits, so neither the date nor the machine's speed matters.
 beforeEach(() => {
-  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+  jest.useFakeTimers({ now: START_TIME.toDate() });
 });
 
 /** Mounts the app without waiting for a navigator, which some launches never show. */

@@ -1,5 +1,5 @@
-import { timeoutManager } from '@tanstack/react-query';
-import { configure } from '@testing-library/react-native';
+import { notifyManager, timeoutManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 import '../../i18n';
@@ -14,6 +14,9 @@ jest.mock('socket.io-client', () => ({
 
 setUpTests();
 configure({ asyncUtilTimeout: 10_000 });
+
+// TanStack Query notifies components from its own timer, which a test cannot wrap in `act`.
+notifyManager.setBatchNotifyFunction((notify) => act(notify));
 
 // The garbage collection timers of TanStack Query would keep Jest running for five minutes.
 const queryTimers: ReturnType<typeof setTimeout>[] = [];
