@@ -1,8 +1,14 @@
 import { queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
-import { fetchForwardingCheck, startForwardingCheck, type ForwardingCheck } from '../api/line';
+import {
+  fetchForwardingCheck,
+  reportForwardingDeactivated,
+  startForwardingCheck,
+  type ForwardingCheck,
+} from '../api/line';
 import { invalidateResources } from '../api/resources';
+import { useSetMe } from './me';
 
 const POLL_INTERVAL_MS = 2000;
 
@@ -46,16 +52,25 @@ export function useForwardingCheck(): ForwardingCheckProgress {
     },
   });
 
+  const { mutate: resetVerification, isPending: isResetting } = useMutation({
+    mutationFn: reportForwardingDeactivated,
+    onSuccess: useSetMe(),
+    meta: { showErrorToast: false },
+  });
+
   useEffect(() => {
     if (state === 'passed') {
       invalidateResources(queryClient, ['me']);
+    } else if (state === 'failed') {
+      resetVerification();
     }
-  }, [queryClient, state]);
+  }, [queryClient, resetVerification, state]);
 
   return {
     state,
     deadlineMs,
-    isStarting: checkStart.isPending,
+    // The reset would cancel a check that started before it ended.
+    isStarting: checkStart.isPending || isResetting,
     startCheck: (onStarted) => checkStart.mutate(undefined, { onSuccess: onStarted }),
   };
 }

@@ -1,15 +1,14 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { serveAccountUpdate } from '../support/accounts';
+import { buildMe } from '../support/builders';
+import { advanceSeconds } from '../support/clock';
 import { server } from '../support/fakeServer';
 import { pressButton } from '../support/interactions';
 import { renderApp, setConnected } from '../support/renderApp';
 
 const route = { name: 'ForwardingTest' } as const;
 const STARTED_CHECK = { state: 'pending', remaining_s: 120 };
-
-function advanceSeconds(seconds: number) {
-  return act(() => jest.advanceTimersByTimeAsync(seconds * 1000));
-}
 
 async function startTestCall() {
   const services = await renderApp({ route });
@@ -25,13 +24,11 @@ async function failTestCall() {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
   server.handle('POST /me/forwarding-check', () => {
     server.respond('GET /me/forwarding-check', STARTED_CHECK);
     return STARTED_CHECK;
   });
 });
-afterEach(() => jest.useRealTimers());
 
 test('the test dials the user’s own number', async () => {
   const { links } = await startTestCall();
@@ -97,6 +94,25 @@ test('a failed test lists the likely causes', async () => {
   expect(screen.getByText(/Segreteria in diretta/)).toBeOnTheScreen();
   expect(screen.getByText('Il credito è esaurito')).toBeOnTheScreen();
   expect(screen.getByText('La SIM o l’offerta è cambiata')).toBeOnTheScreen();
+});
+
+test('a failed test marks a verified line as unverified', async () => {
+  serveAccountUpdate('DELETE /me/forwarding', buildMe({ forwarding_verified: false }));
+  await failTestCall();
+
+  await pressButton('Verifica più tardi');
+
+  expect(await screen.findByText('Inoltro da verificare')).toBeOnTheScreen();
+});
+
+test('a postponed test leaves the line verified', async () => {
+  await startTestCall();
+
+  await pressButton('Verifica più tardi');
+  server.respond('GET /me/forwarding-check', { state: 'failed', remaining_s: 0 });
+  await advanceSeconds(121);
+
+  expect(server.getRequests('DELETE /me/forwarding')).toEqual([]);
 });
 
 test('a retry restarts the countdown', async () => {
