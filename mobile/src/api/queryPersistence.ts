@@ -13,6 +13,11 @@ export const MAX_PERSISTED_PAGE_COUNT = 5;
 /** Exceeds the server's limit of 100 groups, so that their members never evict the group list. */
 export const MAX_PERSISTED_QUERIES_PER_RESOURCE = 150;
 const WRITE_INTERVAL_MS = 1000;
+/**
+ * The version of the stored query keys and response shapes. The persister discards any other, so a
+ * new version needs a `deserialize` that converts the earlier ones.
+ */
+const FORMAT_VERSION = '1';
 
 type PersistedQuery = DehydratedState['queries'][number];
 
@@ -66,7 +71,6 @@ function serializeClient(client: PersistedClient): string {
 
 export function createPersistOptions(
   offlineCache: OfflineCache,
-  appVersion: string,
 ): PersistQueryClientProviderProps['persistOptions'] {
   return {
     persister: createAsyncStoragePersister({
@@ -76,8 +80,7 @@ export function createPersistOptions(
       serialize: serializeClient,
     }),
     maxAge: Infinity,
-    // Another version of the app may have cached responses of another shape.
-    buster: appVersion,
+    buster: FORMAT_VERSION,
     dehydrateOptions: {
       shouldDehydrateQuery: (query) =>
         query.state.data !== undefined && query.meta?.persist !== false,

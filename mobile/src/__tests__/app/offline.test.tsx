@@ -1,5 +1,6 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { advanceSeconds } from '../support/clock';
 import { server } from '../support/fakeServer';
 import { pressButton } from '../support/interactions';
 import { buildMessage, serveMessages } from '../support/messages';
@@ -36,7 +37,6 @@ async function deleteCachedMessage() {
 }
 
 beforeEach(() => serveMessages([buildMessage({ transcript: CACHED_TRANSCRIPT, read: true })]));
-afterEach(() => jest.useRealTimers());
 
 describe('after a restart in airplane mode', () => {
   test('the cached list is shown with the offline banner', async () => {
@@ -67,6 +67,16 @@ describe('after a restart in airplane mode', () => {
   });
 });
 
+test('the cached list survives an update of the app', async () => {
+  const services = await cacheMessageList();
+  await setConnected(services, false);
+  services.device.getAppVersion = () => '2.0.0';
+
+  await restartApp(services);
+
+  expect(await screen.findByText(CACHED_TRANSCRIPT)).toBeOnTheScreen();
+});
+
 describe('with an unreachable server', () => {
   test('a restart stays signed in and shows the cached list with the banner', async () => {
     const services = await cacheMessageList();
@@ -79,7 +89,6 @@ describe('with an unreachable server', () => {
   });
 
   test('the list is refetched without user action once the server is back', async () => {
-    jest.useFakeTimers();
     await renderApp();
     server.isReachable = false;
     await returnToForeground();
@@ -87,7 +96,7 @@ describe('with an unreachable server', () => {
 
     serveMessages([buildMessage({ transcript: NEW_TRANSCRIPT })]);
     server.isReachable = true;
-    await act(() => jest.advanceTimersByTimeAsync(5000));
+    await advanceSeconds(5);
 
     expect(await screen.findByText(NEW_TRANSCRIPT)).toBeOnTheScreen();
   });
@@ -97,7 +106,7 @@ test.each([
   ['2027-01-08T18:00:00', 'Sei offline. Aggiornato alle 09:12.'],
   ['2027-01-09T08:00:00', 'Sei offline. Ultimo aggiornamento: ieri alle 09:12.'],
 ])('at %s the banner says "%s"', async (offlineTime, expectedText) => {
-  jest.useFakeTimers({ now: new Date('2027-01-08T09:12:00') });
+  jest.setSystemTime(new Date('2027-01-08T09:12:00'));
   const services = await cacheMessageList();
 
   jest.setSystemTime(new Date(offlineTime));

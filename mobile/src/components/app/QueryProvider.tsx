@@ -23,11 +23,9 @@ export function SignedOutQueryProvider({ children }: PropsWithChildren) {
 
 /** Holds one account's server state, in memory and in the offline cache, until sign-out. */
 export function AccountQueryProvider({ children }: PropsWithChildren) {
-  const { offlineCache, device } = useServices();
+  const { offlineCache } = useServices();
   const queryClient = useNewQueryClient();
-  const [persistOptions] = useState(() =>
-    createPersistOptions(offlineCache, device.getAppVersion()),
-  );
+  const [persistOptions] = useState(() => createPersistOptions(offlineCache));
 
   useEffect(
     () => () => {

@@ -27,7 +27,6 @@ function buildConfiguration(encryptionKey: Uint8Array): Realm.Configuration {
     schema: [
       { name: ENTRY_TYPE, primaryKey: 'key', properties: { key: 'string', value: 'string' } },
     ],
-    deleteRealmIfMigrationNeeded: true,
   };
 }
 
