@@ -50,6 +50,27 @@ test.describe('an open message', () => {
   });
 });
 
+test('a message deleted on another phone leaves no audio or transcript on this one', async ({
+  app,
+  page,
+  server,
+}) => {
+  const account = await app.launchWithAccount();
+  await openMessage(page, 'Marco Bianchi');
+  await expectMessageToPlay(page);
+  await page.getByRole('button', { name: 'Indietro' }).click();
+  const { items: messages } = await server.sendRequest('GET', '/messages', { account });
+
+  await server.sendRequest('DELETE', `/messages/${messages[0].id}`, { account });
+
+  await expect
+    .poll(() => page.evaluate(async () => (await (await caches.open('audio')).keys()).length))
+    .toBe(0);
+  await expect
+    .poll(() => page.evaluate(() => localStorage.getItem('queries')))
+    .not.toContain('La macchina è pronta');
+});
+
 test('a seek in a 120 s message scrolls to the spoken word and keeps the player in view', async ({
   app,
   page,

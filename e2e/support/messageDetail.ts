@@ -51,5 +51,5 @@ export function buildLongTranscript(): Partial<MessageDetail> {
     start_ms: Math.round((index / texts.length) * LONG_MESSAGE_DURATION_S * 1000),
     phone_number: null,
   }));
-  return { transcript, words, audio_key: 'long-message', duration_s: LONG_MESSAGE_DURATION_S };
+  return { transcript, words, duration_s: LONG_MESSAGE_DURATION_S };
 }

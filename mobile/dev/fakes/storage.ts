@@ -24,6 +24,7 @@ export function createFakeAudioCache(): AudioCache & { files: Map<string, ArrayB
   const getUri = (fileName: string) => `file:///cache/${fileName}`;
   return {
     files,
+    listFiles: async () => [...files.keys()],
     findFile: async (fileName) => (files.has(fileName) ? getUri(fileName) : null),
     async saveFile(fileName, content) {
       files.set(fileName, content);

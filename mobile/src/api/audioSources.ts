@@ -35,7 +35,7 @@ function createCachedSource(
 }
 
 export function createMessageSource(message: Message) {
-  return createCachedSource(getAudioFileName(message), message.duration_s, () =>
+  return createCachedSource(getAudioFileName(message.id), message.duration_s, () =>
     fetchMessageAudio(message.id),
   );
 }

@@ -1,3 +1,4 @@
+import { hasErrorCode } from './ApiError';
 import { apiClient, fetchAudio } from './client';
 import type { Schemas } from './types';
 
@@ -8,6 +9,7 @@ export type MessagePage = Schemas['MessagePage'];
 
 export const MAX_SEARCH_QUERY_LENGTH = 100;
 export const MAX_SEARCH_NUMBER_COUNT = 100;
+export const MAX_SELECTION_SIZE = 10_000;
 
 interface MessageParameters {
   cursor?: string;
@@ -26,9 +28,17 @@ export async function fetchMessages(params: MessageParameters): Promise<MessageP
   return response.data;
 }
 
-export async function fetchMessage(messageId: string): Promise<MessageDetail> {
-  const response = await apiClient.get<MessageDetail>(`/messages/${messageId}`);
-  return response.data;
+/** Resolves to null for a deleted message, so that its cached copy is replaced. */
+export async function fetchMessage(messageId: string): Promise<MessageDetail | null> {
+  try {
+    const response = await apiClient.get<MessageDetail>(`/messages/${messageId}`);
+    return response.data;
+  } catch (error) {
+    if (hasErrorCode(error, 'not_found')) {
+      return null;
+    }
+    throw error;
+  }
 }
 
 export function fetchMessageAudio(messageId: string): Promise<ArrayBuffer> {
@@ -36,8 +46,21 @@ export function fetchMessageAudio(messageId: string): Promise<ArrayBuffer> {
 }
 
 /** The name of the message's file in `AudioCache`. */
-export function getAudioFileName(message: Message): string {
-  return `${message.audio_key}.m4a`;
+export function getAudioFileName(messageId: string): string {
+  return `message-${messageId}.m4a`;
+}
+
+/** Returns the message id, or undefined for another kind of file. */
+export function parseAudioFileName(fileName: string): string | undefined {
+  return fileName.match(/^message-(.+)\.m4a$/)?.[1];
+}
+
+/** Returns those of `ids` that the server no longer has. */
+export async function fetchMissingMessageIds(ids: string[]): Promise<string[]> {
+  const response = await apiClient.post<Schemas['MissingMessages']>('/messages/find-missing', {
+    ids,
+  });
+  return response.data.ids;
 }
 
 /** Returns every number that has left a message, and the labels of those that are in a group. */

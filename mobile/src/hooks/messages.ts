@@ -4,7 +4,6 @@ import {
   deleteMessages,
   fetchMessage,
   fetchMessages,
-  getAudioFileName,
   updateReadState,
   type Message,
   type MessageDetail,
@@ -14,23 +13,18 @@ import { useServices } from '../services/context';
 import {
   getCachedMessages,
   messageKeys,
-  updateCachedLists,
+  removeCachedMessages,
   type MessageFilter,
 } from './messageCache';
-import { getInitialSubset, usePaginatedList } from './usePaginatedList';
+import { updateCachedItems, usePaginatedList } from './usePaginatedList';
 
 /** `me` holds the unread count, and a call embeds its message. */
 const AFFECTED_RESOURCES = ['messages', 'calls', 'me'] as const;
 
 export function useMessageList(filter: MessageFilter) {
-  const queryClient = useQueryClient();
-  const unread = filter === 'unread';
-
   return usePaginatedList<Message>({
     queryKey: messageKeys.list(filter),
-    queryFn: ({ pageParam }) => fetchMessages({ cursor: pageParam, unread }),
-    ...(unread &&
-      getInitialSubset<Message>(queryClient, messageKeys.list('all'), (message) => !message.read)),
+    queryFn: ({ pageParam }) => fetchMessages({ cursor: pageParam, unread: filter === 'unread' }),
   });
 }
 
@@ -59,7 +53,7 @@ export function useUpdateReadState({ showErrorToast = true } = {}) {
     meta: { showErrorToast },
     onSuccess: (_result, { ids, read }) => {
       const updatedIds = new Set(ids);
-      updateCachedLists(queryClient, (messages) =>
+      updateCachedItems<Message>(queryClient, messageKeys.lists, (messages) =>
         messages.map((message) => (updatedIds.has(message.id) ? { ...message, read } : message)),
       );
       for (const id of ids) {
@@ -80,13 +74,10 @@ export function useDeleteMessages() {
   return useMutation({
     mutationFn: (messages: Message[]) => deleteMessages(messages.map(({ id }) => id)),
     onSuccess: async (_result, messages) => {
-      // The messages are gone from the server, so a file error must not report a failed deletion.
-      await Promise.allSettled(
-        messages.map((message) => audioCache.removeFile(getAudioFileName(message))),
-      );
-      const deletedIds = new Set(messages.map(({ id }) => id));
-      updateCachedLists(queryClient, (items) => items.filter(({ id }) => !deletedIds.has(id)));
-      for (const id of deletedIds) {
+      const ids = messages.map(({ id }) => id);
+      await removeCachedMessages(queryClient, audioCache, ids);
+      // A refetch of the open message would report it as missing while its screen closes.
+      for (const id of ids) {
         queryClient.removeQueries({ queryKey: messageKeys.detail(id) });
       }
       invalidateResources(queryClient, AFFECTED_RESOURCES);

@@ -27,27 +27,33 @@ export function flattenPages<Item>(data: Pages<Item> | undefined): Item[] {
   return data?.pages.flatMap((page) => page.items) ?? [];
 }
 
+/** Returns the items of every cached list whose key starts with `queryKey`. */
+export function getCachedItems<Item>(queryClient: QueryClient, queryKey: QueryKey): Item[] {
+  return queryClient
+    .getQueriesData<Pages<Item>>({ queryKey })
+    .flatMap(([, data]) => flattenPages(data));
+}
+
 /**
- * Returns options that start a filtered list from the matching items of the cached list at
- * `sourceKey`, so that it shows at once and works offline. The server's list then replaces it.
+ * Edits every cached list whose key starts with `queryKey`. Each keeps the time of its last fetch,
+ * which the offline banner shows.
  */
-export function getInitialSubset<Item>(
+export function updateCachedItems<Item>(
   queryClient: QueryClient,
-  sourceKey: QueryKey,
-  isIncluded: (item: Item) => boolean,
-) {
-  return {
-    staleTime: 0,
-    initialDataUpdatedAt: () => queryClient.getQueryState(sourceKey)?.dataUpdatedAt,
-    initialData: (): Pages<Item> | undefined => {
-      const items = flattenPages(queryClient.getQueryData<Pages<Item>>(sourceKey)).filter(
-        isIncluded,
-      );
-      return items.length > 0
-        ? { pages: [{ items, next_cursor: null }], pageParams: [undefined] }
-        : undefined;
-    },
-  };
+  queryKey: QueryKey,
+  updateItems: (items: Item[]) => Item[],
+): void {
+  for (const query of queryClient.getQueryCache().findAll({ queryKey })) {
+    queryClient.setQueryData<Pages<Item>>(
+      query.queryKey,
+      (data) =>
+        data && {
+          ...data,
+          pages: data.pages.map((page) => ({ ...page, items: updateItems(page.items) })),
+        },
+      { updatedAt: query.state.dataUpdatedAt },
+    );
+  }
 }
 
 export function createListOptions<Item>(options: PaginatedListOptions<Item>) {

@@ -5,6 +5,7 @@ import { meQueryOptions } from '../hooks/me';
 import { usePushRegistration, usePushRouting, useUnreadBadge } from '../hooks/push';
 import { useIsSetupOpen } from '../hooks/useIsSetupOpen';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
+import { useMessageDeletionSync } from '../hooks/useMessageDeletionSync';
 import { usePurchaseRecovery } from '../hooks/usePurchaseRecovery';
 import { useServerRecovery } from '../hooks/useServerRecovery';
 import { AccountLoadingScreen } from '../screens/auth/AccountLoadingScreen';
@@ -44,6 +45,7 @@ function AccountStack() {
 export function AccountNavigator() {
   const meQuery = useQuery(meQueryOptions);
   useLiveUpdates();
+  useMessageDeletionSync();
   usePushRegistration();
   useServerRecovery();
   useSessionRenewal();

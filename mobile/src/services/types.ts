@@ -103,6 +103,7 @@ export interface AudioRecorder {
 
 /** Size-capped disk cache. `fileName` includes the extension; URIs are playable by `AudioPlayer`. */
 export interface AudioCache {
+  listFiles(): Promise<string[]>;
   findFile(fileName: string): Promise<string | null>;
   saveFile(fileName: string, content: ArrayBuffer): Promise<string>;
   removeFile(fileName: string): Promise<void>;

@@ -4,6 +4,10 @@ const CACHE_NAME = 'audio';
 
 export function createBrowserAudioCache(): AudioCache {
   return {
+    async listFiles() {
+      const cache = await caches.open(CACHE_NAME);
+      return (await cache.keys()).map(({ url }) => url.slice(url.lastIndexOf('/') + 1));
+    },
     async findFile(fileName) {
       const response = await caches.match(fileName, { cacheName: CACHE_NAME });
       return response ? URL.createObjectURL(await response.blob()) : null;

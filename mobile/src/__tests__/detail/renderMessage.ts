@@ -1,18 +1,18 @@
 import { act, screen } from '@testing-library/react-native';
 
 import type { FakeServices } from '../../../dev/fakes';
-import type { MessageDetail } from '../../api/messages';
+import { getAudioFileName, type MessageDetail } from '../../api/messages';
 import { pressButton } from '../support/interactions';
 import { server } from '../support/fakeServer';
 import { buildMessageDetail, serveMessages } from '../support/messages';
 import { navigateTo, renderApp } from '../support/renderApp';
 
 export const MESSAGE_ID = 'opened-message';
-export const AUDIO_FILE_NAME = 'opened-audio.m4a';
+export const AUDIO_FILE_NAME = getAudioFileName(MESSAGE_ID);
 
 /** Serves one 24 s message from Marco Bianchi, with its audio. */
 export function serveMessage(overrides: Partial<MessageDetail> = {}): void {
-  serveMessages([buildMessageDetail({ id: MESSAGE_ID, audio_key: 'opened-audio', ...overrides })]);
+  serveMessages([buildMessageDetail({ id: MESSAGE_ID, ...overrides })]);
   server.respond('GET /messages/:id/audio', new ArrayBuffer(8));
 }
 

@@ -25,6 +25,16 @@ test('a saved file keeps its bytes and is found after a restart', async () => {
   expect(files.get('/Documents/audio/first.m4a')?.base64Content).toBe('AID/');
 });
 
+test('a new cache lists no files', async () => {
+  expect(await createAudioCache().listFiles()).toEqual([]);
+});
+
+test('a saved file is listed by its name', async () => {
+  await createAudioCache().saveFile('first.m4a', CONTENT);
+
+  expect(await createAudioCache().listFiles()).toEqual(['first.m4a']);
+});
+
 test('the cache directory is excluded from backups', async () => {
   await createAudioCache().saveFile('first.m4a', CONTENT);
 

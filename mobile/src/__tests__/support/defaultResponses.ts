@@ -10,6 +10,7 @@ export const DEFAULT_RESPONSES = {
   'GET /me/forwarding-check': { state: 'failed', remaining_s: 0 },
   'GET /subscription/availability': { service_number_available: true },
   'GET /messages': buildPage([]),
+  'POST /messages/find-missing': { ids: [] },
   'GET /calls': buildPage([]),
   'GET /calls/statistics': { days: [] },
   'GET /callers': { numbers: [], labels: {} },
@@ -17,4 +18,5 @@ export const DEFAULT_RESPONSES = {
   'GET /groups': buildPage([]),
   'GET /blocks': buildPage([]),
   'GET /blocked-prefixes': buildPage([]),
+  'GET /countries': { countries: [] },
 };

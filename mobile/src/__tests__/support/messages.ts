@@ -1,9 +1,8 @@
-import dayjs from 'dayjs';
-
 import type { Call } from '../../api/calls';
 import type { Message, MessageDetail } from '../../api/messages';
 import type { Schemas } from '../../api/types';
 import { buildPage } from './builders';
+import { START_TIME } from './clock';
 import { ErrorReply, server } from './fakeServer';
 
 let lastIndex = 0;
@@ -17,7 +16,7 @@ function buildCallerFields() {
     is_foreign: false,
     caller_label: null,
     caller_country: null,
-    started_at: dayjs().toISOString(),
+    started_at: START_TIME.toISOString(),
   };
 }
 
@@ -77,6 +76,10 @@ export function serveMessages(initialMessages: Message[]): void {
   server.handle('GET /messages/:id', ({ path }) => {
     const message = messages.find(({ id }) => path === `/messages/${id}`);
     return message ? buildMessageDetail(message) : new ErrorReply(404, 'not_found');
+  });
+  server.handle('POST /messages/find-missing', ({ body }) => {
+    const listedIds = new Set(messages.map(({ id }) => id));
+    return { ids: (body as Schemas['MessageSelection']).ids.filter((id) => !listedIds.has(id)) };
   });
   server.handle('POST /messages/bulk-update', ({ body }) => {
     const { ids, read } = body as Schemas['MessageBulkUpdate'];

@@ -42,6 +42,12 @@ export function createAudioCache(maxSizeBytes = DEFAULT_MAX_SIZE_BYTES): AudioCa
   const enqueueTask = createTaskQueue();
 
   return {
+    listFiles: () =>
+      enqueueTask(async () => {
+        await createPrivateDirectory(AUDIO_CACHE_DIRECTORY);
+        return (await readDir(AUDIO_CACHE_DIRECTORY)).map(({ name }) => name);
+      }),
+
     findFile: (fileName) =>
       enqueueTask(async () => {
         const path = getCachePath(fileName);
