@@ -1,4 +1,4 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import {
   blockPrefix,
@@ -15,8 +15,13 @@ export function useBlockedPrefixes() {
   return useQuery({ queryKey: PREFIX_LIST_KEY, queryFn: fetchBlockedPrefixes });
 }
 
+export const countriesQueryOptions = queryOptions({
+  queryKey: ['blocks', 'countries'],
+  queryFn: fetchCountries,
+});
+
 export function useCountries() {
-  return useQuery({ queryKey: ['countries'], queryFn: fetchCountries, staleTime: Infinity });
+  return useQuery(countriesQueryOptions);
 }
 
 function usePrefixInvalidation(): () => Promise<void> {

@@ -2,20 +2,28 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { blockNumber, fetchBlockEntries, unblockNumber, type BlockEntry } from '../api/blocks';
 import { invalidateResources } from '../api/resources';
-import { usePaginatedList } from './usePaginatedList';
+import { getCachedItems, usePaginatedList } from './usePaginatedList';
+
+const BLOCK_LIST_KEY = ['blocks', 'list'];
 
 export function useBlockList() {
   return usePaginatedList<BlockEntry>({
-    queryKey: ['blocks', 'list'],
+    queryKey: BLOCK_LIST_KEY,
     queryFn: ({ pageParam }) => fetchBlockEntries({ cursor: pageParam }),
   });
 }
 
 /** The query's data is null when `number` is not on the block list. */
 export function useBlockEntry(number: string) {
+  const queryClient = useQueryClient();
+
   return useQuery({
     queryKey: ['blocks', 'number', number],
     queryFn: async () => (await fetchBlockEntries({ number })).items[0] ?? null,
+    initialData: () =>
+      getCachedItems<BlockEntry>(queryClient, BLOCK_LIST_KEY).find(
+        (entry) => entry.number_e164 === number,
+      ),
     meta: { persist: false },
   });
 }

@@ -1,11 +1,16 @@
-import { useBlockedPrefixes } from './blockedPrefixes';
+import { usePrefetchQuery } from '@tanstack/react-query';
+
+import { countriesQueryOptions, useBlockedPrefixes } from './blockedPrefixes';
 import { useBlockList } from './blocks';
 import { useCallList, useCallStatistics } from './calls';
 import { useGreetings, useSystemGreeting } from './greetings';
 import { useGroupsPrefetch } from './groups';
+import { useMessageList } from './messages';
 
-/** Keeps each list in the offline cache before its screen is first opened. */
+/** Keeps the offline copy of each list current while its screen is not open. */
 export function useListPrefetch(): void {
+  useMessageList('all');
+  useMessageList('unread');
   useCallList({});
   useCallStatistics();
   useGreetings();
@@ -13,4 +18,5 @@ export function useListPrefetch(): void {
   useGroupsPrefetch();
   useBlockList();
   useBlockedPrefixes();
+  usePrefetchQuery(countriesQueryOptions);
 }

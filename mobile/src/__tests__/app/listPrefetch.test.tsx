@@ -24,6 +24,7 @@ beforeEach(() => {
   server.respond('GET /groups/:id/members', buildPage([member]));
   server.respond('GET /blocks', buildPage([buildBlockEntry({ number_e164: '+390255500911' })]));
   server.respond('GET /blocked-prefixes', buildPage([buildBlockedPrefix('+216')]));
+  server.respond('GET /countries', { countries: [{ region: 'PE', name: 'Perù', prefix: '+51' }] });
 });
 
 test.each([
@@ -32,6 +33,7 @@ test.each([
   ['members', { name: 'GroupDetail', params: { groupId: group.id } }, 'Zia Pina'],
   ['blocked numbers', { name: 'BlockList' }, '02 5550 0911'],
   ['prefixes', { name: 'BlockList', params: { section: 'rules' } }, /\+216/],
+  ['countries', { name: 'CountryPicker' }, 'Perù'],
 ] as const)(
   '%s that were never opened are listed after an offline restart',
   async (_listName, route, expectedText) => {

@@ -6,8 +6,14 @@ import { buildMe, buildPage } from '../support/builders';
 import { server } from '../support/fakeServer';
 import { pressButton } from '../support/interactions';
 import { WITHHELD_CALLER } from '../support/messages';
-import { getCurrentRoute } from '../support/renderApp';
-import { AUDIO_FILE_NAME, MESSAGE_ID, renderMessage, serveMessage } from './renderMessage';
+import { getCurrentRoute, renderApp, setConnected } from '../support/renderApp';
+import {
+  AUDIO_FILE_NAME,
+  MESSAGE_ID,
+  openMessage,
+  renderMessage,
+  serveMessage,
+} from './renderMessage';
 
 const STARTED_AT = dayjs('2027-01-08T09:36').toISOString();
 const ACTION_LABELS = ['Richiama', 'Blocca', 'Aggiungi a un gruppo', 'Elimina'];
@@ -57,6 +63,17 @@ test('offers to unblock a blocked caller', async () => {
   server.respond('GET /blocks', buildPage([buildBlockEntry({ number_e164: '+393335550123' })]));
 
   await renderMessage();
+
+  expect(await screen.findByRole('button', { name: 'Sblocca' })).toBeVisible();
+});
+
+test('recognizes a blocked caller offline', async () => {
+  server.respond('GET /blocks', buildPage([buildBlockEntry({ number_e164: '+393335550123' })]));
+  const services = await renderApp();
+  await screen.findByText('Marco Bianchi');
+  await setConnected(services, false);
+
+  await openMessage();
 
   expect(await screen.findByRole('button', { name: 'Sblocca' })).toBeVisible();
 });

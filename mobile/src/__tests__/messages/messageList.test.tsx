@@ -1,7 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import dayjs from 'dayjs';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { buildMe } from '../support/builders';
+import { buildMe, buildPage } from '../support/builders';
+import { START_TIME } from '../support/clock';
 import { server } from '../support/fakeServer';
 import { buildMessage, serveMessages, WITHHELD_CALLER } from '../support/messages';
 import { emitChanged, getCurrentRoute, renderApp, setConnected } from '../support/renderApp';
@@ -66,7 +66,7 @@ describe('a message row', () => {
   });
 
   test('gives screen readers its caller, read state, date, duration and transcript', async () => {
-    serveMessages([buildMessage({ started_at: dayjs().subtract(5, 'minute').toISOString() })]);
+    serveMessages([buildMessage({ started_at: START_TIME.subtract(5, 'minute').toISOString() })]);
 
     await renderApp();
 
@@ -95,6 +95,24 @@ describe('the unread filter', () => {
 
     expect(await screen.findByText('Nuovo')).toBeOnTheScreen();
     expect(screen.queryByText('Vecchio')).not.toBeOnTheScreen();
+  });
+
+  test.each([
+    ['Tutti', 'Non letti'],
+    ['Non letti', 'Tutti'],
+  ])('offline, "%s" has a message that arrived under "%s"', async (name, previousName) => {
+    const services = await renderApp();
+    fireEvent.press(screen.getByRole('radio', { name }));
+    await screen.findByText('Nuovo');
+    fireEvent.press(screen.getByRole('radio', { name: previousName }));
+    serveMessages([buildMessage({ transcript: 'Ultimo' })]);
+    await emitChanged('messages');
+    await screen.findByText('Ultimo');
+    await setConnected(services, false);
+
+    fireEvent.press(screen.getByRole('radio', { name }));
+
+    expect(await screen.findByText('Ultimo')).toBeOnTheScreen();
   });
 
   test('says when everything has been read', async () => {
@@ -146,6 +164,18 @@ test('a failed list loads after a retry', async () => {
 
   serveMessages([buildMessage()]);
   fireEvent.press(retryButton);
+
+  expect(await screen.findByText('Marco Bianchi')).toBeOnTheScreen();
+});
+
+test('a message that arrives while the list first loads is shown', async () => {
+  let completeRequest = (_body: object) => {};
+  server.respond('GET /messages', new Promise((resolve) => (completeRequest = resolve)));
+  await renderApp();
+  serveMessages([buildMessage()]);
+
+  await emitChanged('messages');
+  await act(async () => completeRequest(buildPage([])));
 
   expect(await screen.findByText('Marco Bianchi')).toBeOnTheScreen();
 });
