@@ -1,6 +1,18 @@
 import { expect, test } from './support/fixtures';
 import { searchMessages, swipeElement } from './support/messages';
 
+const MIDNIGHT_TIMEOUT_MS = 150_000;
+
+function getRomeTime(): string {
+  return new Date().toLocaleTimeString('it-IT', { timeZone: 'Europe/Rome' });
+}
+
+/** The daily counter resets at midnight in Rome, so its test must not start just before then. */
+async function waitForImminentMidnight(): Promise<void> {
+  test.slow();
+  await expect.poll(getRomeTime, { timeout: MIDNIGHT_TIMEOUT_MS }).not.toMatch(/^23:5[89]/);
+}
+
 test('a forwarded call and its transcript appear without a refresh', async ({
   app,
   page,
@@ -18,6 +30,7 @@ test('a forwarded call and its transcript appear without a refresh', async ({
 });
 
 test('the third Basic message fills the daily counter', async ({ app, page, server }) => {
+  await waitForImminentMidnight();
   const { email } = await app.launchWithAccount({ template: 'basic' });
   await expect(page.getByText('2/3')).toBeVisible();
 

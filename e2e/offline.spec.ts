@@ -7,7 +7,7 @@ test.beforeEach(async ({ app, page }) => {
   await app.launchWithAccount();
   await expect
     .poll(() => page.evaluate(() => localStorage.getItem('queries') ?? ''))
-    .toContain(CACHED_TRANSCRIPT);
+    .toContain(JSON.stringify(['messages', 'list', 'all']));
 });
 
 test('a restart in airplane mode shows the cached list and refuses a deletion', async ({

@@ -68,6 +68,8 @@ export class DevServer {
       data,
       headers: account && { Authorization: `Bearer ${account.accessToken}` },
       failOnStatusCode: true,
+      // Retries only ECONNRESET: the server can close an idle connection just as it is reused.
+      maxRetries: 1,
     });
     return response.status() === 204 ? undefined : response.json();
   }

@@ -20,6 +20,8 @@ export const test = baseTest.extend<Fixtures>({
     const uncaughtErrors: string[] = [];
     page.on('pageerror', (error) => uncaughtErrors.push(String(error.stack)));
     await runTest(new PreviewApp(page, server));
+    // A route handler that is still fetching would fail the test when the page closes.
+    await page.unrouteAll({ behavior: 'ignoreErrors' });
     expect(uncaughtErrors).toEqual([]);
   },
 });
