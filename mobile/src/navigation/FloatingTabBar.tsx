@@ -3,10 +3,13 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
-import { Animated, View } from 'react-native';
+import { Animated, Platform, View } from 'react-native';
 
 import { createThemedStyles, useTheme } from '../theme';
 import { TabBarItem } from './TabBarItem';
+
+// iOS derives no trait from `tablist`, and Android rejects `tabbar`.
+const BAR_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
 
 export function FloatingTabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
@@ -21,7 +24,10 @@ export function FloatingTabBar({ state, descriptors, navigation, insets }: Botto
       style={[styles.container, { paddingBottom: bottomOffset }]}
     >
       <View style={styles.contentMask} />
-      <Animated.View role="tablist" style={[styles.bar, tabOptions[state.index]?.tabBarStyle]}>
+      <Animated.View
+        accessibilityRole={BAR_ROLE}
+        style={[styles.bar, tabOptions[state.index]?.tabBarStyle]}
+      >
         {state.routes.map((route, index) => {
           const isSelected = index === state.index;
 
@@ -64,7 +70,7 @@ const useStyles = createThemedStyles(({ colors, radii, shadows, spacing }) => ({
   bar: {
     flexDirection: 'row',
     marginHorizontal: spacing.lg,
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: spacing.sm,
     borderRadius: radii.tabBar,
     borderWidth: 1,
     borderColor: colors.border,
