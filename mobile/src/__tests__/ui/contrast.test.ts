@@ -7,6 +7,7 @@ const TEXT_PAIRS: { foreground: ColorName; background: ColorName }[] = [
   { foreground: 'text', background: 'background' },
   { foreground: 'textSecondary', background: 'surface' },
   { foreground: 'primary', background: 'background' },
+  { foreground: 'primary', background: 'raisedSurface' },
   { foreground: 'onPrimary', background: 'primary' },
   { foreground: 'onPrimary', background: 'danger' },
 ];

@@ -72,6 +72,6 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     minHeight: MIN_TOUCH_TARGET,
     borderRadius: radii.control - TRACK_PADDING,
   },
-  selectedSegment: { backgroundColor: colors.surface },
+  selectedSegment: { backgroundColor: colors.raisedSurface },
   label: { flexShrink: 1 },
 }));
