@@ -5,7 +5,7 @@ import { defineScene } from '../support/scenes';
 defineScene('screening/defaults', async ({ app, page }) => {
   await app.launchWithAccount({ withSampleData: false });
   await openScreeningRules({ app, page });
-  await expect(page.getByText('Chi passa sempre')).toBeVisible();
+  await expect(page.getByText('passa sempre i filtri')).toBeVisible();
 });
 
 defineScene('screening/prefixes', async ({ app, page, server }) => {

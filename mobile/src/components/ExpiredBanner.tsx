@@ -6,7 +6,7 @@ import { Banner } from './ui';
 
 /** Leads to the paywall. Renders nothing while the subscription is active. */
 export function ExpiredBanner({ message }: { message: string }) {
-  const { t } = useTranslation('messages');
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const { isActive } = useRights();
 
@@ -17,7 +17,7 @@ export function ExpiredBanner({ message }: { message: string }) {
     <Banner
       icon="lock-outline"
       message={message}
-      action={{ label: t('summary.renew'), onPress: () => navigation.navigate('Paywall') }}
+      action={{ label: t('renew'), onPress: () => navigation.navigate('Paywall') }}
     />
   );
 }

@@ -26,5 +26,5 @@ export function HeaderWithControl({ children, ...headerProps }: HeaderWithContro
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  control: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
+  control: { paddingTop: spacing.md, paddingHorizontal: spacing.gutter },
 }));

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
-import { createThemedStyles, useTheme } from '../theme';
-import { GradientCard, Icon, ListSkeleton, Skeleton, Text, type IconName } from './ui';
+import { createThemedStyles } from '../theme';
+import { GradientCard, GradientTile, Text, type IconName } from './ui';
 
 interface NoteCardProps {
   icon: IconName;
@@ -19,9 +19,7 @@ export function NoteCard({ icon, title, description }: NoteCardProps) {
         <Text variant="subheading" weight="bold" color="onGradient" style={styles.title}>
           {title}
         </Text>
-        <View style={styles.icon}>
-          <Icon name={icon} size={26} color="onGradient" />
-        </View>
+        <GradientTile icon={icon} size={46} />
       </View>
       <Text variant="bodySmall" color="onGradient">
         {description}
@@ -30,23 +28,8 @@ export function NoteCard({ icon, title, description }: NoteCardProps) {
   );
 }
 
-/** Loading state in the shape of a `NoteCard` above its list. */
-export function NoteListSkeleton() {
-  const styles = useStyles();
-  const { radii } = useTheme();
-
-  return (
-    <View style={styles.skeleton}>
-      <Skeleton height={124} radius={radii.sheet} />
-      <ListSkeleton />
-    </View>
-  );
-}
-
-const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
+const useStyles = createThemedStyles(({ spacing }) => ({
   card: { gap: spacing.sm },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   title: { flex: 1 },
-  icon: { padding: 10, borderRadius: radii.pill, backgroundColor: colors.gradientTint },
-  skeleton: { gap: spacing.lg },
 }));

@@ -1,3 +1,5 @@
+import { StyleSheet, View } from 'react-native';
+
 import { useRights } from '../hooks/me';
 import { IconButton } from './ui';
 
@@ -14,11 +16,18 @@ export function RemoveButton(buttonProps: RemoveButtonProps) {
     return null;
   }
   return (
-    <IconButton
-      icon="minus-circle-outline"
-      variant="plain"
-      color="textSecondary"
-      {...buttonProps}
-    />
+    <View style={styles.container}>
+      <IconButton
+        icon="minus-circle-outline"
+        variant="plain"
+        color="textSecondary"
+        {...buttonProps}
+      />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // The touch target extends into the row's inset, which aligns the icon with the dividers.
+  container: { marginRight: -10 },
+});

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { createThemedStyles } from '../theme';
-import { Text } from './ui';
+import { Text, useIsShortScreen } from './ui';
 
 interface ScreenIntroProps {
   title: string;
@@ -11,13 +11,18 @@ interface ScreenIntroProps {
 /** The title of a screen whose header holds something else, such as a step indicator. */
 export function ScreenIntro({ title, description }: ScreenIntroProps) {
   const styles = useStyles();
+  const isCompact = useIsShortScreen();
 
   return (
     <View style={styles.intro}>
-      <Text role="heading" variant="title">
+      <Text role="heading" variant={isCompact ? 'heading' : 'title'}>
         {title}
       </Text>
-      {description ? <Text color="textSecondary">{description}</Text> : null}
+      {description ? (
+        <Text variant={isCompact ? 'bodySmall' : 'body'} color="textSecondary">
+          {description}
+        </Text>
+      ) : null}
     </View>
   );
 }

@@ -56,4 +56,7 @@ i18next.use(initReactI18next).init({
   interpolation: { escapeValue: false },
 });
 
+// `{{value, noBreak}}` keeps a short value on one line.
+i18next.services.formatter?.add('noBreak', (value: string) => value.replace(/ /g, '\u00a0'));
+
 export const i18n = i18next;

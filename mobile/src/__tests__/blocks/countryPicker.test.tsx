@@ -51,6 +51,6 @@ test('a blocked country cannot be selected', async () => {
 
   await renderCountryPicker();
 
-  expect(await screen.findByText('Già bloccato')).toBeOnTheScreen();
+  expect(await screen.findByText('Prefisso già bloccato')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /Perù/ })).not.toBeOnTheScreen();
 });

@@ -57,13 +57,9 @@ test('a permission granted in the system settings is used on return', async () =
 test('the group list requests the permission', async () => {
   await renderApp({ route: { name: 'Groups' }, permissions: { contacts: 'requestable' } });
 
-  await pressButton(/Rubrica del telefono/);
+  await pressButton(/La tua rubrica/);
 
-  expect(
-    await screen.findByText(
-      'La uso per dirti chi ha chiamato. Nei gruppi salvo nome e numero di chi scegli.',
-    ),
-  ).toBeOnTheScreen();
+  expect(await screen.findByText('La uso per dirti chi ha chiamato')).toBeOnTheScreen();
 });
 
 test('an open picker hides the contacts when the permission is revoked', async () => {

@@ -11,5 +11,5 @@ test.each([
   new ApiError('code_of_a_newer_server' as ApiErrorCode, 'unknown code'),
   new TypeError('undefined is not a function'),
 ])('%s is displayed as a generic message', (error) => {
-  expect(getErrorMessage(error)).toBe('Qualcosa è andato storto. Riprova tra poco.');
+  expect(getErrorMessage(error)).toBe('Qualcosa è andato storto. Riprova\u00a0tra\u00a0poco.');
 });

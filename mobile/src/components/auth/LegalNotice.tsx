@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { useOpenLegalPage } from '../../hooks/links';
 import { createThemedStyles } from '../../theme';
-import { Text, TextLink } from '../ui';
+import { Footnote, TextLink } from '../ui';
 
 const LEGAL_PAGES = ['terms', 'privacy'] as const;
 
@@ -14,9 +14,7 @@ export function LegalNotice() {
 
   return (
     <View>
-      <Text variant="caption" color="textSecondary" align="center">
-        {t('welcome.consent')}
-      </Text>
+      <Footnote>{t('welcome.consent')}</Footnote>
       <View style={styles.links}>
         {LEGAL_PAGES.map((page) => (
           <TextLink

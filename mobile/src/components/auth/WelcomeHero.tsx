@@ -3,7 +3,15 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '../../theme';
-import { GradientCard, Icon, IconTile, ListItem, RowGroup, Text, useIsShortScreen } from '../ui';
+import {
+  GradientCard,
+  GradientTile,
+  IconTile,
+  ListItem,
+  RowGroup,
+  Text,
+  useIsShortScreen,
+} from '../ui';
 
 /** A shorter screen has no room for the logo and the descriptions above the form. */
 const MIN_TALL_SCREEN_HEIGHT = 740;
@@ -33,7 +41,7 @@ export function WelcomeHero({ showsBenefits }: { showsBenefits: boolean }) {
         <View style={styles.brand}>
           {isTallScreen && (
             <View style={styles.logo}>
-              <Icon name="voicemail" size={50} color="onGradient" />
+              <GradientTile icon="voicemail" size={84} />
             </View>
           )}
           <Text role="heading" variant="hero" color="onGradient">
@@ -60,7 +68,7 @@ export function WelcomeHero({ showsBenefits }: { showsBenefits: boolean }) {
   );
 }
 
-const useStyles = createThemedStyles(({ colors, spacing }) => ({
+const useStyles = createThemedStyles(({ spacing }) => ({
   hero: { flexGrow: 1 },
   gradient: {
     flexGrow: 1,
@@ -71,13 +79,5 @@ const useStyles = createThemedStyles(({ colors, spacing }) => ({
   },
   overlappedGradient: { marginBottom: -CARD_OVERLAP, paddingBottom: CARD_OVERLAP },
   brand: { alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.md },
-  logo: {
-    width: 84,
-    height: 84,
-    alignItems: 'center',
-    justifyContent: 'center',
-    marginBottom: spacing.md,
-    borderRadius: 26,
-    backgroundColor: colors.gradientTint,
-  },
+  logo: { marginBottom: spacing.md },
 }));

@@ -6,11 +6,11 @@ import type { BlockEntry } from '../../api/blocks';
 import { useBlockList } from '../../hooks/blocks';
 import { useRights } from '../../hooks/me';
 import { ExpiredBanner } from '../ExpiredBanner';
-import { NoteCard, NoteListSkeleton } from '../NoteCard';
+import { NoteCard } from '../NoteCard';
 import { OfflineBanner } from '../OfflineBanner';
 import { QueryFallback } from '../QueryView';
 import { RowList } from '../RowList';
-import { EmptyState, SectionTitle } from '../ui';
+import { EmptyState, ListSkeleton, SectionTitle } from '../ui';
 import { BlockEntryRow } from './BlockEntryRow';
 import { UnblockNumberSheet } from './UnblockNumberSheet';
 
@@ -66,7 +66,11 @@ export function BlockedNumberList({ onAdd }: { onAdd: () => void }) {
         )}
         header={header}
         ListEmptyComponent={
-          query.data ? emptyState : <QueryFallback query={query} skeleton={<NoteListSkeleton />} />
+          query.data ? (
+            emptyState
+          ) : (
+            <QueryFallback query={query} skeleton={<ListSkeleton withCard />} />
+          )
         }
         pagination={query}
         onRefresh={query.refetch}

@@ -8,7 +8,7 @@ interface CallerAvatarProps {
 
 export function CallerAvatar({ caller, size }: CallerAvatarProps) {
   if (caller.number === null) {
-    return <IconTile icon="incognito" tone="neutral" size={size} />;
+    return <IconTile icon="incognito" tone="warning" size={size} />;
   }
   if (caller.isRevealed && caller.name === null) {
     return <IconTile icon="incognito-off" tone="warning" size={size} />;

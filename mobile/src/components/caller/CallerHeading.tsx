@@ -23,7 +23,7 @@ export function CallerHeading({ caller, detail }: CallerHeadingProps) {
   return (
     <View style={styles.heading}>
       {!isShortScreen && <CallerAvatar caller={caller} size={72} />}
-      <Text role="heading" variant="heading" align="center" style={styles.name}>
+      <Text role="heading" variant="heading" align="center" style={!isShortScreen && styles.name}>
         {caller.displayName}
       </Text>
       {subtitle !== '' && (

@@ -4,7 +4,7 @@ import type { Call } from '../../api/calls';
 import { useCaller } from '../../hooks/useCaller';
 import { formatTime } from '../../utils/date';
 import { CallerBadges } from '../caller/CallerBadges';
-import { IconTile, ListItem, Text } from '../ui';
+import { IconTile, ListItem, Text, useIsNarrowScreen } from '../ui';
 import { describeOutcome, OUTCOME_ICONS } from './callPresentation';
 
 interface CallRowProps {
@@ -15,6 +15,7 @@ interface CallRowProps {
 export function CallRow({ call, onShowActions }: CallRowProps) {
   const navigation = useNavigation();
   const caller = useCaller(call);
+  const isNarrowScreen = useIsNarrowScreen();
 
   function handlePress() {
     if (call.message) {
@@ -29,7 +30,7 @@ export function CallRow({ call, onShowActions }: CallRowProps) {
       leading={<IconTile {...OUTCOME_ICONS[call.outcome]} />}
       title={caller.displayName}
       badge={<CallerBadges caller={caller} compact />}
-      subtitle={describeOutcome(call)}
+      subtitle={describeOutcome(call, isNarrowScreen)}
       trailing={
         <Text variant="caption" color="textSecondary">
           {formatTime(call.started_at)}

@@ -1,9 +1,4 @@
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-
-import { useBlockEntry } from '../../hooks/blocks';
-import { BlockNumberSheet } from '../blocks/BlockNumberSheet';
-import { AddToGroupSheet } from '../groups/AddToGroupSheet';
+import { useNumberActions } from '../caller/useNumberActions';
 import { ActionSheet, type ActionSheetProps } from '../ui';
 
 interface NumberActionsSheetProps extends ActionSheetProps {
@@ -11,34 +6,14 @@ interface NumberActionsSheetProps extends ActionSheetProps {
   number: string;
 }
 
-/** Offers `actions`, then the group and block actions of `number`, each with its own sheet. */
+/** Offers `actions`, then the group and block actions of `number`. */
 export function NumberActionsSheet({ number, actions, ...sheetProps }: NumberActionsSheetProps) {
-  const { t } = useTranslation('calls', { keyPrefix: 'actions' });
-  const isBlocked = Boolean(useBlockEntry(number).data);
-  const [openSheet, setOpenSheet] = useState<'addToGroup' | 'block' | null>(null);
-  const closeSheet = () => setOpenSheet(null);
+  const { blockAction, groupAction, sheets } = useNumberActions(number);
 
   return (
     <>
-      <ActionSheet
-        {...sheetProps}
-        actions={[
-          ...actions,
-          {
-            label: t('addToGroup'),
-            icon: 'account-multiple-plus-outline',
-            onPress: () => setOpenSheet('addToGroup'),
-          },
-          {
-            label: t(isBlocked ? 'unblock' : 'block'),
-            icon: isBlocked ? 'lock-open-outline' : 'cancel',
-            tone: 'warning',
-            onPress: () => setOpenSheet('block'),
-          },
-        ]}
-      />
-      <AddToGroupSheet visible={openSheet === 'addToGroup'} number={number} onClose={closeSheet} />
-      <BlockNumberSheet visible={openSheet === 'block'} number={number} onClose={closeSheet} />
+      <ActionSheet {...sheetProps} actions={[...actions, groupAction, blockAction]} />
+      {sheets}
     </>
   );
 }

@@ -13,7 +13,7 @@ export const OUTCOME_ICONS: Record<CallOutcome, { icon: IconName; tone: Tone }> 
 };
 
 /** Describes the outcome, with the message's duration or the block rule that matched. */
-export function describeOutcome(call: Call): string {
+export function describeOutcome(call: Call, compact = false): string {
   const t = i18n.getFixedT(null, 'calls');
   if (call.block_rule) {
     return t(`blockRules.${call.block_rule}`, {
@@ -25,6 +25,8 @@ export function describeOutcome(call: Call): string {
     return t(`outcomes.${call.outcome}`);
   }
   return call.message
-    ? t('outcomes.message', { duration: formatDuration(call.message.duration_s) })
+    ? t(compact ? 'outcomes.messageShort' : 'outcomes.message', {
+        duration: formatDuration(call.message.duration_s),
+      })
     : t('outcomes.deletedMessage');
 }

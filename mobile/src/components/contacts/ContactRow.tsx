@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { i18n } from '../../i18n';
 import type { DeviceContact } from '../../services/types';
 import { getContactNumbers, type ContactNumber } from '../../utils/contactNumbers';
-import { Avatar, ListItem, SelectionRow } from '../ui';
+import { Avatar, ListItem, SelectionMark } from '../ui';
 import type { ContactSelection } from './contactSelection';
 
 const AVATAR_SIZE = 40;
@@ -58,15 +58,17 @@ export function ContactRow({ contact, selection }: ContactRowProps) {
       leading,
       onPress: () => selection.onSelect(numberE164, contact.name),
     };
-    return selection.isChecked ? (
-      <SelectionRow
+    const isChecked = selection.isChecked?.(numberE164);
+    return isChecked === undefined ? (
+      <ListItem key={index} chevron {...lineProps} />
+    ) : (
+      <ListItem
         key={index}
-        kind="checkbox"
-        checked={selection.isChecked(numberE164)}
+        role="checkbox"
+        aria-checked={isChecked}
+        trailing={<SelectionMark kind="checkbox" checked={isChecked} />}
         {...lineProps}
       />
-    ) : (
-      <ListItem key={index} chevron {...lineProps} />
     );
   });
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { usePermission } from '../../hooks/usePermission';
-import { Banner, Button, Text } from '../ui';
+import { Banner, Button, Footnote } from '../ui';
 
 /** Calls `onPress` once the contacts permission is granted. Once denied, it links to the settings. */
 export function PickContactsButton({ onPress }: { onPress: () => void }) {
@@ -26,11 +26,7 @@ export function PickContactsButton({ onPress }: { onPress: () => void }) {
   return (
     <>
       <Button icon="account-box-outline" label={t('pick')} variant="tinted" onPress={handlePress} />
-      {status === 'requestable' && (
-        <Text variant="caption" color="textSecondary" align="center">
-          {t('permission.privacy')}
-        </Text>
-      )}
+      {status === 'requestable' && <Footnote>{t('permission.privacy')}</Footnote>}
     </>
   );
 }

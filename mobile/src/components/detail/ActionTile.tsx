@@ -3,7 +3,7 @@ import { COMPACT_MAX_FONT_SCALE, IconTile, Text, Touchable, type IconName } from
 
 interface ActionTileProps {
   icon: IconName;
-  tone: Tone;
+  tone?: Tone;
   label: string;
   onPress: () => void;
 }

@@ -1,41 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Message } from '../../api/messages';
-import { useBlockEntry } from '../../hooks/blocks';
-import { createThemedStyles } from '../../theme';
 import { getCallerNumber } from '../../utils/caller';
 import { parsePhoneNumber } from '../../utils/phoneNumber';
-import { BlockNumberSheet } from '../blocks/BlockNumberSheet';
-import { AddToGroupSheet } from '../groups/AddToGroupSheet';
+import { useNumberActions } from '../caller/useNumberActions';
 import { DeleteMessagesSheet } from '../messages/DeleteMessagesSheet';
 import { Button } from '../ui';
 import { ActionTile } from './ActionTile';
 
 function NumberActions({ number }: { number: string }) {
-  const { t } = useTranslation('detail', { keyPrefix: 'actions' });
-  const blockEntry = useBlockEntry(number).data;
-  const [openSheet, setOpenSheet] = useState<'block' | 'group' | null>(null);
-  const closeSheet = () => setOpenSheet(null);
+  const { blockAction, groupAction, sheets } = useNumberActions(number);
 
   return (
     <>
-      <ActionTile
-        icon={blockEntry ? 'lock-open-variant-outline' : 'cancel'}
-        tone="warning"
-        label={t(blockEntry ? 'unblock' : 'block')}
-        onPress={() => setOpenSheet('block')}
-      />
-      <ActionTile
-        icon="account-multiple-plus-outline"
-        tone="primary"
-        label={t('addToGroup')}
-        onPress={() => setOpenSheet('group')}
-      />
-      <BlockNumberSheet visible={openSheet === 'block'} number={number} onClose={closeSheet} />
-      <AddToGroupSheet visible={openSheet === 'group'} number={number} onClose={closeSheet} />
+      <ActionTile {...blockAction} />
+      <ActionTile {...groupAction} />
+      {sheets}
     </>
   );
 }
@@ -43,7 +26,6 @@ function NumberActions({ number }: { number: string }) {
 /** The edits that a message offers, each confirmed in its own sheet. */
 export function MessageActions({ message }: { message: Message }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const navigation = useNavigation();
   const [isDeleteSheetOpen, setIsDeleteSheetOpen] = useState(false);
   // Blocks and groups take E.164 numbers only, which excludes a caller id such as `190`.
@@ -57,7 +39,7 @@ export function MessageActions({ message }: { message: Message }) {
   return (
     <>
       {number === null ? (
-        <Button {...deleteAction} variant="dangerTinted" style={styles.deleteButton} />
+        <Button {...deleteAction} variant="dangerTinted" />
       ) : (
         <View style={styles.tiles}>
           <NumberActions number={number} />
@@ -73,7 +55,6 @@ export function MessageActions({ message }: { message: Message }) {
   );
 }
 
-const useStyles = createThemedStyles(({ spacing }) => ({
-  deleteButton: { marginBottom: spacing.xs },
-  tiles: { flexDirection: 'row', justifyContent: 'space-evenly', paddingBottom: spacing.sm },
-}));
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', justifyContent: 'space-evenly' },
+});

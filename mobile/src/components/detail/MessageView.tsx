@@ -76,10 +76,10 @@ export function MessageView({ message, updatedAt }: MessageViewProps) {
     <Button icon="phone" label={t('actions.callBack')} onPress={() => dial(number)} />
   );
   const footer = (footerActions || callBackButton) && (
-    <>
+    <View style={styles.footer}>
       {footerActions}
       {callBackButton}
-    </>
+    </View>
   );
 
   return (
@@ -123,15 +123,17 @@ export function MessageView({ message, updatedAt }: MessageViewProps) {
 
 const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   viewport: { flex: 1 },
-  section: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
-  transcriptSection: { paddingTop: spacing.md },
+  section: { gap: spacing.md, paddingTop: spacing.md, paddingHorizontal: spacing.gutter },
+  transcriptSection: { paddingBottom: spacing.lg },
   // The background hides the scrolled transcript behind the card's top corners.
   player: {
     marginHorizontal: spacing.gutter,
+    paddingTop: spacing.md,
     borderBottomLeftRadius: radii.card,
     borderBottomRightRadius: radii.card,
     backgroundColor: colors.background,
   },
   // A shadow separates the player from the transcript without the layout shift of a border.
   stickyPlayer: { boxShadow: `0 2px 0 ${colors.border}` },
+  footer: { gap: spacing.md },
 }));

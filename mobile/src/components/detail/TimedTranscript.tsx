@@ -9,7 +9,7 @@ import { MAX_FONT_SCALE } from '../ui';
 import { TranscriptWord, type Word, type WordPhase } from './TranscriptWord';
 
 /** The distance between two words at the default text size. */
-const SPACE_WIDTH = 5;
+const SPACE_WIDTH = 6;
 
 interface TimedTranscriptProps {
   words: Word[];
@@ -38,9 +38,7 @@ export function TimedTranscript({ words, playback, onCurrentWordChange }: TimedT
   const { dial } = useDialler();
   const currentIndex = usePlaybackState(playback, (state) => findCurrentIndex(words, state));
   const spokenNumbers = new Set(words.flatMap((word) => word.phone_number ?? []));
-  // The words' padding does not scale with the text, so the gap adds the difference.
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
-  const columnGap = SPACE_WIDTH * Math.max(fontScale - 1, 0);
+  const columnGap = SPACE_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
 
   return (
     <View
@@ -68,6 +66,5 @@ export function TimedTranscript({ words, playback, onCurrentWordChange }: TimedT
 }
 
 const styles = StyleSheet.create({
-  // The margin cancels the words' padding, which aligns the text with the title.
-  words: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -2.5 },
+  words: { flexDirection: 'row', flexWrap: 'wrap' },
 });

@@ -71,10 +71,10 @@ export const TranscriptWord = memo(function TranscriptWordView({
 });
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  // The negative margin reduces the padding of two adjacent words to the width of a space.
-  word: { paddingHorizontal: 3, marginHorizontal: -0.5 },
+  // The margin cancels the padding, so that the highlight takes up no space in the line.
+  word: { paddingHorizontal: 2, marginHorizontal: -2 },
   currentWord: {
-    borderRadius: 6,
+    borderRadius: 5,
     overflow: 'hidden',
     backgroundColor: colors.primaryTint,
   },

@@ -39,7 +39,8 @@ export function useTranscriptScroll() {
         measureFrame(wordElement),
       ]);
       const minTop = viewport.top + playerHeightRef.current;
-      const maxTop = viewport.top + viewport.height - word.height;
+      // The viewport's last line is under the footer's fade.
+      const maxTop = viewport.top + viewport.height - 2 * word.height;
       if (word.top < minTop || word.top > maxTop) {
         scrollViewRef.current?.scrollTo({
           // The previous line stays visible above the word.

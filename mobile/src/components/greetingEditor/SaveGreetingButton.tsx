@@ -8,7 +8,7 @@ import { useSaveGreeting } from '../../hooks/greetings';
 import { useServices } from '../../services/context';
 import { createThemedStyles } from '../../theme';
 import { getErrorMessage } from '../../utils/errorMessage';
-import { Button, FieldError, Icon, showToast } from '../ui';
+import { Button, ErrorBanner, showToast } from '../ui';
 
 interface SaveGreetingButtonProps {
   target: GreetingTarget;
@@ -47,34 +47,18 @@ export function SaveGreetingButton({ target, draft, onSaved }: SaveGreetingButto
   }
 
   return (
-    <>
-      {error && (
-        <View style={styles.error}>
-          <Icon name="alert-circle-outline" size={20} color="danger" />
-          <View style={styles.errorMessage}>
-            <FieldError message={getErrorMessage(error)} />
-          </View>
-        </View>
-      )}
+    <View style={styles.container}>
+      {error && <ErrorBanner message={getErrorMessage(error)} />}
       <Button
         label={t('save')}
         disabled={draft === null}
         loading={isPending}
         onPress={() => draft && saveDraft(draft)}
       />
-    </>
+    </View>
   );
 }
 
-const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
-  error: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    marginBottom: spacing.xs,
-    padding: spacing.md,
-    borderRadius: radii.control,
-    backgroundColor: colors.dangerTint,
-  },
-  errorMessage: { flex: 1 },
+const useStyles = createThemedStyles(({ spacing }) => ({
+  container: { gap: spacing.sm },
 }));

@@ -31,7 +31,10 @@ export function GreetingRow({
   const rowTitle = title ?? presentation.title;
   const details = [
     presentation.detail,
-    `${t(`sources.${greeting.source}`)}\u00a0·\u00a0${formatDuration(greeting.duration_s)}`,
+    t('row.audio', {
+      source: t(`sources.${greeting.source}`),
+      duration: formatDuration(greeting.duration_s),
+    }),
   ];
 
   return (

@@ -6,7 +6,7 @@ import { useAddMembers, useGroupMembers } from '../../hooks/groups';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { createContactMember } from '../../utils/groupMembers';
 import { ContactPicker } from '../contacts/ContactPicker';
-import { Button, showToast, Text } from '../ui';
+import { Button, Footnote, showToast } from '../ui';
 
 /** Adds several numbers from the address book to a group in one request. */
 export function MemberPicker({ groupId }: { groupId: string }) {
@@ -58,11 +58,11 @@ export function MemberPicker({ groupId }: { groupId: string }) {
         }}
         footer={
           <>
-            <Text variant="caption" color="textSecondary" align="center" numberOfLines={1}>
+            <Footnote numberOfLines={1}>
               {selectedCount > 0
                 ? [...new Set(namesByNumber.values())].join(', ')
                 : t('picker.hint')}
-            </Text>
+            </Footnote>
             <Button
               label={t('picker.confirm', { count: selectedCount })}
               disabled={selectedCount === 0}

@@ -6,7 +6,15 @@ import type { Me } from '../../api/me';
 import { useMe } from '../../hooks/me';
 import { useDailyUsage } from '../../hooks/useDailyUsage';
 import { createThemedStyles } from '../../theme';
-import { Button, COMPACT_MAX_FONT_SCALE, GradientCard, Icon, Text, useIsShortScreen } from '../ui';
+import {
+  Button,
+  COMPACT_MAX_FONT_SCALE,
+  GradientCard,
+  GradientTile,
+  Icon,
+  Text,
+  useIsShortScreen,
+} from '../ui';
 import { QuotaRing } from './QuotaRing';
 
 function getLineStatus(me: Me) {
@@ -17,7 +25,7 @@ function getLineStatus(me: Me) {
 }
 
 export function SummaryCard() {
-  const { t } = useTranslation('messages');
+  const { t } = useTranslation(['messages', 'common']);
   const styles = useStyles();
   const navigation = useNavigation();
   const lineStatus = getLineStatus(useMe());
@@ -59,7 +67,7 @@ export function SummaryCard() {
               {t('summary.expiredDescription')}
             </Text>
             <Button
-              label={t('summary.renew')}
+              label={t('common:renew')}
               variant="onGradient"
               size="small"
               onPress={() => navigation.navigate('Paywall')}
@@ -71,25 +79,16 @@ export function SummaryCard() {
       {!isExpired && usage.message_limit !== null && (
         <QuotaRing usedCount={usage.full_messages} limit={usage.message_limit} />
       )}
-      {!isExpired && usage.message_limit === null && (
-        <View style={styles.emblem}>
-          <Icon name="voicemail" size={34} color="onGradient" />
-        </View>
-      )}
+      {!isExpired && usage.message_limit === null && <GradientTile icon="voicemail" size={62} />}
     </GradientCard>
   );
 }
 
-const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
+const useStyles = createThemedStyles(({ spacing }) => ({
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: 112 },
   compactCard: { minHeight: 0, paddingVertical: spacing.md, paddingHorizontal: spacing.lg },
   texts: { flex: 1, gap: spacing.xs },
   status: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   statusLabel: { flex: 1 },
   renewButton: { marginTop: spacing.sm },
-  emblem: {
-    padding: spacing.rowInset,
-    borderRadius: radii.card,
-    backgroundColor: colors.gradientTint,
-  },
 }));

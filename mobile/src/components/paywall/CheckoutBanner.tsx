@@ -5,7 +5,7 @@ import type { CheckoutOutcome } from '../../hooks/useCheckout';
 import type { Tone } from '../../theme';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { TimeoutError } from '../../utils/timeout';
-import { Banner, type IconName } from '../ui';
+import { Banner, ErrorBanner, type IconName } from '../ui';
 
 export type CheckoutNotice =
   CheckoutOutcome | 'numberUnavailable' | 'otherStore' | 'storeUnreachable' | 'timeout';
@@ -31,7 +31,7 @@ export function CheckoutBanner({ notice }: { notice: CheckoutNotice }) {
 
 export function CheckoutErrorBanner({ error }: { error: Error }) {
   if (error instanceof ApiError) {
-    return <Banner icon="alert-circle-outline" tone="danger" message={getErrorMessage(error)} />;
+    return <ErrorBanner message={getErrorMessage(error)} />;
   }
   return <CheckoutBanner notice={error instanceof TimeoutError ? 'timeout' : 'storeUnreachable'} />;
 }

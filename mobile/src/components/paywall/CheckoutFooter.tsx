@@ -10,7 +10,7 @@ import type { StorePlan } from '../../services/types';
 import { createThemedStyles } from '../../theme';
 import { getBillingPeriod } from '../../utils/planPrices';
 import { getActivePlan, isBilledByOtherStore } from '../../utils/subscription';
-import { Button, COMPACT_MAX_FONT_SCALE, Text, TextLink } from '../ui';
+import { Button, COMPACT_MAX_FONT_SCALE, Footnote, TextLink } from '../ui';
 import { CheckoutBanner, CheckoutErrorBanner, type CheckoutNotice } from './CheckoutBanner';
 
 interface CheckoutFooterProps {
@@ -58,14 +58,7 @@ export function CheckoutFooter({
         disabled={isCurrentPlan || restriction !== undefined || checkout.data === 'unregistered'}
         onPress={() => checkout.mutate({ kind: 'purchase', plan })}
       />
-      <Text
-        variant="caption"
-        color="textSecondary"
-        align="center"
-        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-      >
-        {t('renewalTerms')}
-      </Text>
+      <Footnote maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>{t('renewalTerms')}</Footnote>
       <View style={styles.links}>
         <TextLink
           role="button"

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { StorePlan } from '../../services/types';
 import { createThemedStyles } from '../../theme';
 import { formatMonthlyPrice, getBillingPeriod } from '../../utils/planPrices';
-import { Badge, COMPACT_MAX_FONT_SCALE, SelectableCard, Text } from '../ui';
+import { Badge, COMPACT_MAX_FONT_SCALE, SelectableCard, Text, useIsNarrowScreen } from '../ui';
 
 interface PlanOptionProps {
   storePlan: StorePlan;
@@ -18,12 +18,16 @@ interface PlanOptionProps {
 export function PlanOption({ storePlan, savingPercent, isCurrent, ...cardProps }: PlanOptionProps) {
   const { t } = useTranslation('paywall');
   const styles = useStyles();
+  const isNarrowScreen = useIsNarrowScreen();
   const { plan, displayPrice } = storePlan;
   const name = t(`planNames.${plan}`);
   const period = t(`periods.${getBillingPeriod(plan)}`);
   const summary = isCurrent
     ? t('currentPlan')
     : t(`planSummaries.${plan}`, { monthlyPrice: formatMonthlyPrice(storePlan) });
+  const badge = savingPercent > 0 && (
+    <Badge tone="success" label={t('saving', { savingPercent })} />
+  );
 
   return (
     <SelectableCard label={`${name}, ${displayPrice} ${period}, ${summary}`} {...cardProps}>
@@ -33,7 +37,7 @@ export function PlanOption({ storePlan, savingPercent, isCurrent, ...cardProps }
             <Text weight="semibold" style={styles.name}>
               {name}
             </Text>
-            {savingPercent > 0 && <Badge tone="success" label={t('saving', { savingPercent })} />}
+            {!isNarrowScreen && badge}
           </View>
           <Text variant="caption" color="textSecondary">
             {summary}
@@ -48,6 +52,7 @@ export function PlanOption({ storePlan, savingPercent, isCurrent, ...cardProps }
           </Text>
         </View>
       </View>
+      {isNarrowScreen && <View style={styles.borderBadge}>{badge}</View>}
     </SelectableCard>
   );
 }
@@ -57,4 +62,6 @@ const useStyles = createThemedStyles(({ spacing }) => ({
   texts: { flex: 1 },
   nameLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xs },
   name: { flexShrink: 1 },
+  // Centred on the card's top border.
+  borderBadge: { position: 'absolute', top: -spacing.xl, right: 0 },
 }));

@@ -12,7 +12,7 @@ import { computeYearlySavingPercent } from '../../utils/planPrices';
 import { getActivePlan, getPurchasePurpose } from '../../utils/subscription';
 import { OfflineBanner } from '../OfflineBanner';
 import { ScreenIntro } from '../ScreenIntro';
-import { Screen, Text, useIsShortScreen } from '../ui';
+import { Footnote, Screen, useIsShortScreen } from '../ui';
 import { CheckoutFooter } from './CheckoutFooter';
 import { PlanBenefitsCard } from './PlanBenefitsCard';
 import { PlanOption } from './PlanOption';
@@ -69,9 +69,7 @@ export function PlanSelection({ header }: { header: ReactNode }) {
         ))}
       </View>
       {isShortScreen && benefits}
-      <Text variant="caption" color="textSecondary" align="center">
-        {t('sharedBenefits')}
-      </Text>
+      <Footnote>{t('sharedBenefits')}</Footnote>
     </Screen>
   );
 }

@@ -1,10 +1,11 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { useIsOnline } from '../../store/connection';
-import { useTheme } from '../../theme';
+import { createThemedStyles, useTheme } from '../../theme';
 import { TimeoutError } from '../../utils/timeout';
-import { EmptyState, Skeleton, SkeletonGroup, useIsShortScreen, type IconName } from '../ui';
+import { Card, EmptyState, Skeleton, SkeletonGroup, useIsShortScreen, type IconName } from '../ui';
 
 const PLAN_COUNT = 3;
 const FAILURE_ICONS = {
@@ -16,6 +17,7 @@ const FAILURE_ICONS = {
 /** The paywall's content while it has no prices: loading or failed. */
 export function PlansFallback({ query }: { query: UseQueryResult }) {
   const { t } = useTranslation(['paywall', 'common']);
+  const styles = useStyles();
   const { radii } = useTheme();
   const isOnline = useIsOnline();
   const isShortScreen = useIsShortScreen();
@@ -25,7 +27,14 @@ export function PlansFallback({ query }: { query: UseQueryResult }) {
       <SkeletonGroup>
         {!isShortScreen && <Skeleton height={160} radius={radii.sheet} />}
         {Array.from({ length: PLAN_COUNT }, (_, index) => (
-          <Skeleton key={index} height={66} radius={radii.card} />
+          <Card key={index} style={styles.option}>
+            <Skeleton width={24} height={24} radius={radii.pill} />
+            <View style={styles.lines}>
+              <Skeleton width="70%" />
+              <Skeleton width="45%" height={10} />
+            </View>
+            <Skeleton width={56} />
+          </Card>
         ))}
       </SkeletonGroup>
     );
@@ -43,3 +52,8 @@ export function PlansFallback({ query }: { query: UseQueryResult }) {
     />
   );
 }
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  option: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  lines: { flex: 1, gap: 6 },
+}));

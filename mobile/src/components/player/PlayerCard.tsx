@@ -7,7 +7,7 @@ import { useIsOnline } from '../../store/connection';
 import type { Playback } from '../../store/playback';
 import { createThemedStyles } from '../../theme';
 import { getPlaybackErrorMessage } from '../../utils/playbackErrorMessage';
-import { Banner, Card } from '../ui';
+import { Card, ErrorBanner } from '../ui';
 import { PlayerControls } from './PlayerControls';
 import { SeekBar } from './SeekBar';
 
@@ -29,9 +29,7 @@ export function PlayerCard({ message, playback }: PlayerCardProps) {
     <Card style={styles.card}>
       <SeekBar playback={playback} levels={message.waveform} durationSeconds={message.duration_s} />
       {error ? (
-        <Banner
-          icon="alert-circle-outline"
-          tone="danger"
+        <ErrorBanner
           message={getPlaybackErrorMessage(error)}
           action={{ label: t('retry'), onPress: playback.play }}
         />

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { usePlaybackState } from '../../hooks/usePlayback';
 import type { Playback } from '../../store/playback';
 import { createThemedStyles, MIN_TOUCH_TARGET } from '../../theme';
-import { COMPACT_MAX_FONT_SCALE, IconButton, Text, Touchable } from '../ui';
+import { COMPACT_MAX_FONT_SCALE, IconButton, Text, Touchable, useIsShortScreen } from '../ui';
 import { SKIP_INTERVAL_MS } from './SeekBar';
 
 const NORMAL_SPEED = 1;
@@ -15,6 +15,8 @@ export function PlayerControls({ playback }: { playback: Playback }) {
   const styles = useStyles();
   const status = usePlaybackState(playback, (state) => state.status);
   const speed = usePlaybackState(playback, (state) => state.speed);
+  const isCompact = useIsShortScreen();
+  const skipIconSize = isCompact ? 26 : 30;
   const isPlaying = status === 'playing';
 
   function seekBy(offsetMs: number) {
@@ -42,7 +44,7 @@ export function PlayerControls({ playback }: { playback: Playback }) {
       </Touchable>
       <IconButton
         icon="rewind-5"
-        iconSize={30}
+        iconSize={skipIconSize}
         label={t('rewind')}
         onPress={() => seekBy(-SKIP_INTERVAL_MS)}
       />
@@ -50,13 +52,13 @@ export function PlayerControls({ playback }: { playback: Playback }) {
         icon={isPlaying ? 'pause' : 'play'}
         label={t(isPlaying ? 'pause' : 'play')}
         variant="primary"
-        size={64}
+        size={isCompact ? 52 : 64}
         loading={status === 'loading'}
         onPress={isPlaying ? playback.pause : playback.play}
       />
       <IconButton
         icon="fast-forward-5"
-        iconSize={30}
+        iconSize={skipIconSize}
         label={t('forward')}
         onPress={() => seekBy(SKIP_INTERVAL_MS)}
       />

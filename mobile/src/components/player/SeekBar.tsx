@@ -5,9 +5,9 @@ import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 
 import { usePlaybackState } from '../../hooks/usePlayback';
 import type { Playback } from '../../store/playback';
-import { createThemedStyles } from '../../theme';
+import { createThemedStyles, MIN_TOUCH_TARGET } from '../../theme';
 import { formatDuration } from '../../utils/date';
-import { Text, Waveform } from '../ui';
+import { Text, useIsShortScreen, Waveform } from '../ui';
 
 export const SKIP_INTERVAL_MS = 5000;
 
@@ -21,6 +21,7 @@ interface SeekBarProps {
 export function SeekBar({ playback, levels, durationSeconds }: SeekBarProps) {
   const { t } = useTranslation('detail', { keyPrefix: 'player' });
   const styles = useStyles();
+  const waveformHeight = useIsShortScreen() ? MIN_TOUCH_TARGET : 52;
   const positionMs = usePlaybackState(playback, (state) => state.positionMs);
   const [dragPositionMs, setDragPositionMs] = useState<number | null>(null);
   const positionSeconds = (dragPositionMs ?? positionMs) / 1000;
@@ -54,7 +55,11 @@ export function SeekBar({ playback, levels, durationSeconds }: SeekBarProps) {
       onAccessibilityAction={handleAccessibilityAction}
     >
       <View aria-hidden>
-        <Waveform levels={levels} progress={positionSeconds / durationSeconds} />
+        <Waveform
+          levels={levels}
+          progress={positionSeconds / durationSeconds}
+          height={waveformHeight}
+        />
         <View style={styles.overlay}>
           <Slider
             testID="seek-slider"

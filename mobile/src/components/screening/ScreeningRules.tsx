@@ -30,12 +30,7 @@ export function ScreeningRules() {
         <>
           <SectionTitle title={t('rules.section')} />
           <RuleSwitches blockedPrefixes={blockedPrefixes} />
-          <Banner
-            icon="account-check-outline"
-            tone="success"
-            title={t('exceptions.title')}
-            message={t('exceptions.description')}
-          />
+          <Banner icon="account-check-outline" tone="success" message={t('exceptions')} />
           {(isActive || blockedPrefixes.length > 0) && (
             <SectionTitle title={t('prefixes.section')} />
           )}

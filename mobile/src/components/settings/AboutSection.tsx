@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useOpenLegalPage } from '../../hooks/links';
 import { useServices } from '../../services/context';
-import { RowGroup, SectionTitle, Text } from '../ui';
+import { Footnote, RowGroup, SectionTitle } from '../ui';
 import { SettingsRow } from './SettingsRow';
 
 export function AboutSection() {
@@ -29,9 +29,7 @@ export function AboutSection() {
           onPress={() => openLegalPage('privacy')}
         />
       </RowGroup>
-      <Text variant="caption" color="textSecondary" align="center">
-        {t('about.version', { version: device.getAppVersion() })}
-      </Text>
+      <Footnote>{t('about.version', { version: device.getAppVersion() })}</Footnote>
     </>
   );
 }

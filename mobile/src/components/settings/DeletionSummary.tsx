@@ -32,7 +32,8 @@ export function DeletionSummary() {
           icon="account-outline"
           tone="danger"
           title={t('deletion.data.profile')}
-          description={email}
+          // A zero-width space lets a long address wrap before its domain.
+          description={email.replace('@', '\u200b@')}
         />
         <InfoRow
           icon="voicemail"

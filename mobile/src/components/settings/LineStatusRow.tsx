@@ -5,7 +5,14 @@ import { useCurrentTime } from '../../hooks/useCurrentTime';
 import type { Tone } from '../../theme';
 import { formatRelativeDate } from '../../utils/date';
 import { formatPhoneNumber } from '../../utils/phoneNumber';
-import { Badge, IconTile, ListItem, useIsShortScreen, type IconName } from '../ui';
+import {
+  Badge,
+  IconTile,
+  ListItem,
+  useIsNarrowScreen,
+  useIsShortScreen,
+  type IconName,
+} from '../ui';
 
 const STATUS_APPEARANCES = {
   active: { icon: 'phone-forward-outline', tone: 'success' },
@@ -18,6 +25,7 @@ export function LineStatusRow({ onPress }: { onPress?: () => void }) {
   const { phone_e164, network, forwarding_verified, last_forwarded_call_at } = useMe();
   const { isActive } = useRights();
   const isCompact = useIsShortScreen();
+  const isNarrowScreen = useIsNarrowScreen();
   const currentTime = useCurrentTime();
   const forwardingStatus = forwarding_verified ? 'active' : 'unverified';
   const status = isActive ? forwardingStatus : 'suspended';
@@ -27,7 +35,7 @@ export function LineStatusRow({ onPress }: { onPress?: () => void }) {
   const isBadgeInline = isCompact || status === 'unverified';
   const titleParts = [
     phone_e164 !== null && formatPhoneNumber(phone_e164),
-    network !== null && network !== 'other' && t(`setup:networks.${network}`),
+    !isNarrowScreen && network !== null && network !== 'other' && t(`setup:networks.${network}`),
   ];
 
   return (

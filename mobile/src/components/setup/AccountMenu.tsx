@@ -27,7 +27,12 @@ export function AccountMenu() {
         description={email}
         onClose={closeSheet}
         actions={[
-          { label: t('auth:signOut'), icon: 'logout', onPress: () => setOpenSheet('signOut') },
+          {
+            label: t('auth:signOut'),
+            icon: 'logout',
+            tone: 'neutral',
+            onPress: () => setOpenSheet('signOut'),
+          },
           {
             label: t('settings:deletion.title'),
             icon: 'trash-can-outline',

@@ -4,7 +4,14 @@ import { View } from 'react-native';
 import { useMe } from '../../hooks/me';
 import { createThemedStyles } from '../../theme';
 import { formatPhoneNumber } from '../../utils/phoneNumber';
-import { COMPACT_MAX_FONT_SCALE, GradientCard, Icon, Text, type IconName } from '../ui';
+import {
+  COMPACT_MAX_FONT_SCALE,
+  GradientCard,
+  GradientTile,
+  Icon,
+  Text,
+  type IconName,
+} from '../ui';
 
 const TILE_SIZE = 52;
 const ENDPOINT_TEXT_PROPS = {
@@ -25,7 +32,7 @@ function Endpoint({ icon, label, number }: EndpointProps) {
   return (
     <View accessible style={styles.endpoint}>
       <View style={styles.tile}>
-        <Icon name={icon} size={28} color="onGradient" />
+        <GradientTile icon={icon} size={TILE_SIZE} />
       </View>
       <Text variant="caption" {...ENDPOINT_TEXT_PROPS}>
         {label}
@@ -56,17 +63,9 @@ export function ForwardingDiagram() {
   );
 }
 
-const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
+const useStyles = createThemedStyles(({ spacing }) => ({
   card: { flexDirection: 'row', paddingHorizontal: spacing.md },
   endpoint: { flex: 1, alignItems: 'center' },
-  tile: {
-    width: TILE_SIZE,
-    height: TILE_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    marginBottom: spacing.sm,
-    borderRadius: radii.control,
-    backgroundColor: colors.gradientTint,
-  },
+  tile: { marginBottom: spacing.sm },
   arrow: { height: TILE_SIZE, justifyContent: 'center' },
 }));

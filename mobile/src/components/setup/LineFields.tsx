@@ -25,15 +25,20 @@ export function LineFields({ form }: { form: LineForm }) {
       <SectionTitle title={t('line.network')} />
       <View role="radiogroup" aria-label={t('line.network')} style={styles.networks}>
         {NETWORKS.map((network) => (
-          <FilterChip
-            key={network}
-            label={t(`networks.${network}`)}
-            selected={network === form.network}
-            onPress={() => selectNetwork(network)}
-          />
+          <View key={network} style={styles.network}>
+            <FilterChip
+              label={t(`networks.${network}`)}
+              selected={network === form.network}
+              onPress={() => selectNetwork(network)}
+            />
+          </View>
         ))}
       </View>
-      {form.networkError !== null && <FieldError message={form.networkError} />}
+      {form.networkError !== null && (
+        <View style={styles.error}>
+          <FieldError message={form.networkError} />
+        </View>
+      )}
       <DelayedNetworkNotice network={form.network} />
     </>
   );
@@ -41,4 +46,6 @@ export function LineFields({ form }: { form: LineForm }) {
 
 const useStyles = createThemedStyles(({ spacing }) => ({
   networks: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  network: { flexGrow: 1, minWidth: '25%' },
+  error: { marginTop: -spacing.md, paddingHorizontal: spacing.xs },
 }));

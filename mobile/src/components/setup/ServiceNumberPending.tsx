@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { meQueryOptions } from '../../hooks/me';
 import { formatTime } from '../../utils/date';
 import { OfflineBanner } from '../OfflineBanner';
-import { EmptyState, Screen, Text } from '../ui';
+import { EmptyState, Footnote, Screen } from '../ui';
 
 /** A paid account waits here for an empty pool to be refilled. The socket reports the assignment. */
 export function ServiceNumberPending({ header }: { header: ReactNode }) {
@@ -21,11 +21,8 @@ export function ServiceNumberPending({ header }: { header: ReactNode }) {
         title={t('title')}
         description={t('description')}
         action={{ label: t('action'), loading: isFetching, onPress: () => refetch() }}
-      >
-        <Text variant="caption" color="textSecondary">
-          {t('lastCheck', { time: formatTime(dataUpdatedAt) })}
-        </Text>
-      </EmptyState>
+      />
+      <Footnote>{t('lastCheck', { time: formatTime(dataUpdatedAt) })}</Footnote>
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 
 import { useIsOnDelayedNetwork } from '../../hooks/line';
 import { InfoRow } from '../InfoRow';
@@ -22,7 +23,11 @@ export function TestCallFailure({ onReviewCodes }: { onReviewCodes: () => void }
         {isOnDelayedNetwork && (
           <InfoRow icon="clock-alert-outline" {...t('delay', { returnObjects: true })} />
         )}
-        <InfoRow icon="cellphone-message" {...t('deviceScreening', { returnObjects: true })} />
+        <InfoRow
+          icon="cellphone-message"
+          title={t('deviceScreening.title')}
+          description={t(Platform.OS === 'ios' ? 'deviceScreening.ios' : 'deviceScreening.android')}
+        />
         <InfoRow icon="wallet-outline" {...t('credit', { returnObjects: true })} />
         <InfoRow icon="sim-outline" {...t('sim', { returnObjects: true })} />
       </RowGroup>

@@ -32,13 +32,13 @@ export function Avatar({ name, tone, size = DEFAULT_TILE_SIZE }: AvatarProps) {
   if (!initials) {
     return <IconTile icon="account-outline" tone={tone ?? 'neutral'} size={size} />;
   }
-  const avatarTone = tone ?? getNameTone(name);
+  const { foreground, background } = tones[tone ?? getNameTone(name)];
 
   return (
-    <Tile tone={avatarTone} size={size}>
+    <Tile color={background} size={size}>
       <Text
         weight="bold"
-        color={tones[avatarTone].foreground}
+        color={foreground}
         allowFontScaling={false}
         style={{ fontSize: size * 0.36, lineHeight: size / 2 }}
       >

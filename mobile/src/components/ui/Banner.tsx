@@ -5,16 +5,15 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-interface BannerProps {
+export interface BannerProps {
   icon: IconName;
   message: string;
-  title?: string;
   tone?: Tone;
   /** Makes the whole banner a button named `action.label`. */
   action?: { label: string; onPress: () => void };
 }
 
-export function Banner({ icon, message, title, tone = 'warning', action }: BannerProps) {
+export function Banner({ icon, message, tone = 'warning', action }: BannerProps) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { foreground, background } = tones[tone];
@@ -24,18 +23,16 @@ export function Banner({ icon, message, title, tone = 'warning', action }: Banne
     <>
       <Icon name={icon} size={20} color={foreground} />
       <View style={styles.texts}>
-        {title ? (
-          <Text variant="bodySmall" weight="bold" color={foreground}>
-            {title}
-          </Text>
-        ) : null}
         <Text variant="bodySmall" weight="medium" color={foreground}>
           {message}
         </Text>
         {action && (
-          <Text variant="bodySmall" weight="bold" color={foreground}>
-            {action.label}
-          </Text>
+          <View style={styles.action}>
+            <Text variant="bodySmall" weight="bold" color={foreground} style={styles.actionLabel}>
+              {action.label}
+            </Text>
+            <Icon name="chevron-right" size={18} color={foreground} />
+          </View>
         )}
       </View>
     </>
@@ -53,7 +50,6 @@ export function Banner({ icon, message, title, tone = 'warning', action }: Banne
       style={bannerStyle}
     >
       {content}
-      <Icon name="chevron-right" size={20} color={foreground} />
     </Touchable>
   );
 }
@@ -62,11 +58,13 @@ const useStyles = createThemedStyles(({ radii, spacing }) => ({
   banner: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
+    gap: spacing.sm,
     minHeight: MIN_TOUCH_TARGET,
     paddingVertical: 10,
-    paddingHorizontal: spacing.rowInset,
+    paddingHorizontal: spacing.md,
     borderRadius: radii.control,
   },
   texts: { flex: 1, gap: 2 },
+  action: { flexDirection: 'row', alignItems: 'center' },
+  actionLabel: { flexShrink: 1 },
 }));

@@ -61,5 +61,5 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.surface,
   },
-  action: { marginTop: spacing.md },
+  action: { minWidth: 160, marginTop: spacing.md },
 }));

@@ -9,7 +9,7 @@ interface ErrorStateProps {
 }
 
 export function ErrorState({ onRetry, title, description }: ErrorStateProps) {
-  const { t } = useTranslation('ui');
+  const { t } = useTranslation(['ui', 'common']);
 
   return (
     <EmptyState
@@ -17,7 +17,7 @@ export function ErrorState({ onRetry, title, description }: ErrorStateProps) {
       tone="danger"
       title={title ?? t('loadError.title')}
       description={description}
-      action={{ label: t('retry'), onPress: onRetry }}
+      action={{ label: t('common:retry'), onPress: onRetry }}
     />
   );
 }

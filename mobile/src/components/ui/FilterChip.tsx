@@ -28,6 +28,7 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   touchTarget: { minHeight: MIN_TOUCH_TARGET, justifyContent: 'center' },
   chip: {
     minHeight: 34,
+    alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: spacing.lg,
     borderRadius: radii.pill,

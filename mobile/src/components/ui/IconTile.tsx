@@ -10,7 +10,7 @@ interface IconTileProps {
 
 export function IconTile({ icon, tone = 'primary', size = DEFAULT_TILE_SIZE }: IconTileProps) {
   return (
-    <Tile tone={tone} size={size}>
+    <Tile color={tones[tone].background} size={size}>
       <Icon name={icon} size={size / 2} color={tones[tone].foreground} />
     </Tile>
   );

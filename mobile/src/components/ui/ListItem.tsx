@@ -93,12 +93,13 @@ const useStyles = createThemedStyles(({ spacing }) => ({
     minHeight: 56,
     paddingVertical: 10,
   },
-  texts: { flex: 1 },
+  texts: { flex: 1, gap: 2 },
   titleLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: spacing.xs,
+    rowGap: 2,
+    columnGap: 6,
   },
   title: { flexShrink: 1 },
 }));

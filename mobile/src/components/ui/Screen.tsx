@@ -41,7 +41,7 @@ export function Screen({
   return (
     <View style={[styles.screen, !underStatusBar && { paddingTop: insets.top }]}>
       <StatusBar barStyle={hasDarkTop ? 'light-content' : 'dark-content'} />
-      {header}
+      {header ? <View style={styles.header}>{header}</View> : null}
       {scrollable ? (
         <ScrollView
           ref={scrollViewRef}
@@ -64,10 +64,11 @@ export function Screen({
   );
 }
 
-const useStyles = createThemedStyles(({ colors, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, shadows, spacing }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
+  header: { zIndex: 1, boxShadow: shadows.headerFade },
   scrollContent: { flexGrow: 1, gap: spacing.md },
-  contentAboveFooter: { paddingBottom: spacing.md },
+  contentAboveFooter: { paddingBottom: spacing.lg },
   fixedContent: { flex: 1 },
-  footer: { gap: spacing.xs, paddingTop: spacing.sm },
+  footer: { gap: spacing.xs, paddingTop: spacing.xs, boxShadow: shadows.footerFade },
 }));

@@ -49,7 +49,7 @@ const useStyles = createThemedStyles(({ spacing }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    paddingVertical: spacing.sm,
+    paddingTop: spacing.sm,
     paddingHorizontal: spacing.gutter,
   },
   content: { flex: 1, minHeight: MIN_TOUCH_TARGET, justifyContent: 'center' },

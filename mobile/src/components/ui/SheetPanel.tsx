@@ -1,15 +1,15 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { Easing, SlideInDown, SlideOutDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createThemedStyles } from '../../theme';
+import { createThemedStyles, MIN_TOUCH_TARGET } from '../../theme';
 import { IconButton } from './IconButton';
 import type { SheetContent } from './sheetStore';
 import { Text } from './Text';
 import { useAndroidBack } from './useAndroidBack';
+import { useAnnouncement } from './useAnnouncement';
 import { useDragToDismiss } from './useDragToDismiss';
 
 const ENTERING_ANIMATION = SlideInDown.duration(320).easing(Easing.bezier(0.1, 0.9, 0.2, 1));
@@ -34,9 +34,7 @@ export function SheetPanel({
   const { dragGesture, dragStyle } = useDragToDismiss(onClose);
   useAndroidBack(isActive, onClose);
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
 
   return (
     <Animated.View
@@ -86,7 +84,7 @@ export function SheetPanel({
   );
 }
 
-const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, radii, shadows, spacing, typography }) => ({
   hidden: { display: 'none' },
   dismissArea: { flexGrow: 1, minHeight: spacing.xl },
   panel: {
@@ -105,7 +103,8 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     backgroundColor: colors.border,
   },
   header: { flexDirection: 'row', paddingLeft: spacing.gutter, paddingRight: spacing.sm },
-  title: { flex: 1, alignSelf: 'center' },
+  // The padding centres the first line on the close button.
+  title: { flex: 1, paddingVertical: (MIN_TOUCH_TARGET - typography.heading.lineHeight) / 2 },
   content: {
     gap: spacing.md,
     paddingTop: spacing.xs,
@@ -117,5 +116,6 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     paddingTop: spacing.xs,
     paddingBottom: spacing.md,
     paddingHorizontal: spacing.gutter,
+    boxShadow: shadows.footerFade,
   },
 }));

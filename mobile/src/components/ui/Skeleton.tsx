@@ -1,6 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type DimensionValue, type StyleProp, type ViewStyle } from 'react-native';
+import { View, type DimensionValue } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -25,13 +25,8 @@ export function Skeleton({ width = '100%', height = 14, radius = 7 }: SkeletonPr
   );
 }
 
-interface SkeletonGroupProps {
-  style?: StyleProp<ViewStyle>;
-  children: ReactNode;
-}
-
 /** Pulses its children together, and is one loading indicator to screen readers. */
-export function SkeletonGroup({ style, children }: SkeletonGroupProps) {
+export function SkeletonGroup({ children }: { children: ReactNode }) {
   const { t } = useTranslation('ui');
   const { spacing } = useTheme();
   const opacity = useSharedValue(1);
@@ -46,7 +41,7 @@ export function SkeletonGroup({ style, children }: SkeletonGroupProps) {
       accessible
       role="progressbar"
       aria-label={t('loading')}
-      style={[{ gap: spacing.md }, style, pulseStyle]}
+      style={[{ gap: spacing.md }, pulseStyle]}
     >
       {children}
     </Animated.View>

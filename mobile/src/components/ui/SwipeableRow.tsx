@@ -23,7 +23,13 @@ interface SwipeableRowProps {
   children: ReactNode;
 }
 
-function ActionPanel({ action, progress }: { action: SwipeAction; progress: SharedValue<number> }) {
+interface ActionPanelProps {
+  action: SwipeAction;
+  side: 'left' | 'right';
+  progress: SharedValue<number>;
+}
+
+function ActionPanel({ action, side, progress }: ActionPanelProps) {
   const styles = useStyles();
   const { colors } = useTheme();
   const fadeStyle = useAnimatedStyle(() => ({ opacity: Math.min(1, progress.get()) }));
@@ -31,7 +37,7 @@ function ActionPanel({ action, progress }: { action: SwipeAction; progress: Shar
   return (
     <Animated.View
       aria-hidden
-      style={[styles.panel, { backgroundColor: colors[action.color] }, fadeStyle]}
+      style={[styles.panel, styles[side], { backgroundColor: colors[action.color] }, fadeStyle]}
     >
       <Icon name={action.icon} color="onPrimary" />
       <Text variant="caption" weight="semibold" color="onPrimary" allowFontScaling={false}>
@@ -62,8 +68,12 @@ export function SwipeableRow({ leftAction, rightAction, children }: SwipeableRow
       ref={swipeableRef}
       overshootFriction={6}
       onSwipeableWillOpen={handleRelease}
-      renderLeftActions={(progress) => <ActionPanel action={leftAction} progress={progress} />}
-      renderRightActions={(progress) => <ActionPanel action={rightAction} progress={progress} />}
+      renderLeftActions={(progress) => (
+        <ActionPanel action={leftAction} side="left" progress={progress} />
+      )}
+      renderRightActions={(progress) => (
+        <ActionPanel action={rightAction} side="right" progress={progress} />
+      )}
       containerStyle={styles.container}
     >
       {children}
@@ -78,7 +88,8 @@ const useStyles = createThemedStyles(({ radii, spacing }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    marginHorizontal: spacing.xs,
     borderRadius: radii.card,
   },
+  left: { marginRight: spacing.sm },
+  right: { marginLeft: spacing.sm },
 }));

@@ -7,7 +7,8 @@ import { ListItem, type ListItemProps } from './ListItem';
 const THUMB_SIZE = 24;
 const THUMB_TRAVEL = 20;
 const TRACK_PADDING = 3;
-const TOGGLE_DURATION_MS = 160;
+const UNCHECKED_THUMB_SCALE = 0.7;
+const TOGGLE_TIMING = { duration: 160 };
 
 interface SwitchRowProps extends Pick<
   ListItemProps,
@@ -22,7 +23,8 @@ export function SwitchRow({ value, onValueChange, ...itemProps }: SwitchRowProps
   const styles = useStyles();
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [
-      { translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: TOGGLE_DURATION_MS }) },
+      { translateX: withTiming(value ? THUMB_TRAVEL : 0, TOGGLE_TIMING) },
+      { scale: withTiming(value ? 1 : UNCHECKED_THUMB_SCALE, TOGGLE_TIMING) },
     ],
   }));
 

@@ -118,6 +118,11 @@ const useStyles = createThemedStyles(({ colors, radii, spacing, typography }) =>
     lineHeight: typography.body.lineHeight,
     textAlignVertical: 'top',
   },
-  footer: { flexDirection: 'row', gap: spacing.md, paddingHorizontal: spacing.xs },
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    gap: spacing.md,
+    paddingHorizontal: spacing.xs,
+  },
   footerMessage: { flex: 1 },
 }));

@@ -1,21 +1,21 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { tones, useTheme, type Tone } from '../../theme';
+import { useTheme, type ColorName } from '../../theme';
 
 export const DEFAULT_TILE_SIZE = 44;
 
 interface TileProps {
-  tone: Tone;
+  color: ColorName;
   size: number;
   children: ReactNode;
 }
 
 /** Decorative tinted square behind an icon or initials. */
-export function Tile({ tone, size, children }: TileProps) {
+export function Tile({ color, size, children }: TileProps) {
   const { colors, radii } = useTheme();
   const borderRadius = (radii.control * size) / DEFAULT_TILE_SIZE;
-  const backgroundColor = colors[tones[tone].background];
+  const backgroundColor = colors[color];
 
   return (
     <View

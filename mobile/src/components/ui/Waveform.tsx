@@ -12,7 +12,7 @@ interface WaveformProps {
   levels: readonly number[];
   /** Fraction of the bars, from 0 to 1, drawn in the primary colour. */
   progress: number;
-  height?: number;
+  height: number;
 }
 
 /** Keeps the peak of each interval, so a short sound stays visible. */
@@ -25,7 +25,7 @@ function resampleLevels(levels: readonly number[], barCount: number): number[] {
   });
 }
 
-export function Waveform({ levels, progress, height = 52 }: WaveformProps) {
+export function Waveform({ levels, progress, height }: WaveformProps) {
   const styles = useStyles();
   const [width, setWidth] = useState(0);
   const barCount = Math.floor((width + BAR_GAP) / (BAR_WIDTH + BAR_GAP));

@@ -11,7 +11,7 @@ export function useScreenPadding() {
   const tabBarHeight = useContext(BottomTabBarHeightContext);
 
   return {
-    paddingTop: spacing.xs,
+    paddingTop: spacing.md,
     paddingHorizontal: spacing.gutter,
     paddingBottom: (tabBarHeight ?? insets.bottom) + spacing.md,
   };

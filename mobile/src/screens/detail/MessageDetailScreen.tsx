@@ -19,6 +19,7 @@ export function MessageDetailScreen({ navigation, route }: ScreenProps<'MessageD
       {isMissing ? (
         <EmptyState
           icon="message-off-outline"
+          tone="neutral"
           title={t('title')}
           description={t('description')}
           action={{

@@ -6,10 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { invalidateResources } from '../../api/resources';
 import { AddRuleSheets, type AddRuleStep } from '../../components/greetings/AddRuleSheets';
 import { GreetingList } from '../../components/greetings/GreetingList';
-import { GreetingsSkeleton } from '../../components/greetings/GreetingsSkeleton';
 import { LockedGreetings } from '../../components/greetings/LockedGreetings';
 import { QueryView } from '../../components/QueryView';
-import { IconButton, Screen, ScreenHeader } from '../../components/ui';
+import { IconButton, ListSkeleton, Screen, ScreenHeader } from '../../components/ui';
 import { useGreetings } from '../../hooks/greetings';
 import { useRights } from '../../hooks/me';
 
@@ -43,7 +42,7 @@ export function GreetingsScreen() {
       onRefresh={refreshData}
     >
       {isPremium ? (
-        <QueryView query={query} skeleton={<GreetingsSkeleton />}>
+        <QueryView query={query} skeleton={<ListSkeleton withCard />}>
           {(greetings) => (
             <GreetingList
               greetings={greetings}

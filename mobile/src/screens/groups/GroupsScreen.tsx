@@ -6,7 +6,7 @@ import { AddressBookAccess } from '../../components/contacts/AddressBookAccess';
 import { ExpiredBanner } from '../../components/ExpiredBanner';
 import { GroupNameSheet } from '../../components/groups/GroupNameSheet';
 import { GroupTile } from '../../components/groups/GroupTile';
-import { NoteCard, NoteListSkeleton } from '../../components/NoteCard';
+import { NoteCard } from '../../components/NoteCard';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryFallback } from '../../components/QueryView';
 import { RowList } from '../../components/RowList';
@@ -14,6 +14,7 @@ import {
   EmptyState,
   IconButton,
   ListItem,
+  ListSkeleton,
   Screen,
   ScreenHeader,
   SectionTitle,
@@ -87,7 +88,11 @@ export function GroupsScreen({ navigation }: ScreenProps<'Groups'>) {
         renderRow={renderGroup}
         header={listHeader}
         ListEmptyComponent={
-          query.data ? emptyState : <QueryFallback query={query} skeleton={<NoteListSkeleton />} />
+          query.data ? (
+            emptyState
+          ) : (
+            <QueryFallback query={query} skeleton={<ListSkeleton withCard />} />
+          )
         }
         footer={<AddressBookAccess />}
         onRefresh={query.refetch}

@@ -6,7 +6,7 @@ import { LineStatusRow } from '../../components/settings/LineStatusRow';
 import { SettingsRow } from '../../components/settings/SettingsRow';
 import { DelayedNetworkNotice } from '../../components/setup/DelayedNetworkNotice';
 import { ForwardingDiagram } from '../../components/setup/ForwardingDiagram';
-import { RowGroup, Screen, ScreenHeader, Text } from '../../components/ui';
+import { Footnote, RowGroup, Screen, ScreenHeader } from '../../components/ui';
 import { useMe, useRights } from '../../hooks/me';
 import type { ScreenProps } from '../../navigation/types';
 
@@ -46,9 +46,7 @@ export function LineScreen({ navigation }: ScreenProps<'Line'>) {
           onPress={() => navigation.navigate('EditLine')}
         />
       </RowGroup>
-      <Text variant="caption" color="textSecondary" align="center">
-        {t('advice')}
-      </Text>
+      <Footnote>{t('advice')}</Footnote>
     </Screen>
   );
 }

@@ -5,7 +5,7 @@ import { PlanBenefitsCard } from '../../components/paywall/PlanBenefitsCard';
 import { GraceBanner } from '../../components/settings/GraceBanner';
 import { PlanRow } from '../../components/settings/PlanRow';
 import { SettingsRow } from '../../components/settings/SettingsRow';
-import { RowGroup, Screen, ScreenHeader, Text } from '../../components/ui';
+import { Button, Footnote, RowGroup, Screen, ScreenHeader } from '../../components/ui';
 import { useOpenUrl } from '../../hooks/links';
 import { useMe } from '../../hooks/me';
 import type { ScreenProps } from '../../navigation/types';
@@ -16,23 +16,27 @@ export function SubscriptionScreen({ navigation }: ScreenProps<'Subscription'>) 
   const openUrl = useOpenUrl();
   const { subscription } = useMe();
   const { plan, store } = subscription;
+  const purpose = getPurchasePurpose(subscription);
 
   return (
-    <Screen header={<ScreenHeader title={t('subscription.title')} onBack={navigation.goBack} />}>
+    <Screen
+      header={<ScreenHeader title={t('subscription.title')} onBack={navigation.goBack} />}
+      footer={
+        <Button
+          variant={purpose === 'change' ? 'tinted' : 'primary'}
+          label={t(`paywall:titles.${purpose}`)}
+          onPress={() => navigation.navigate('Paywall')}
+        />
+      }
+    >
       <OfflineBanner />
       <GraceBanner />
       <RowGroup>
         <PlanRow />
       </RowGroup>
       {plan !== 'none' && <PlanBenefitsCard plan={plan} />}
-      <RowGroup>
-        <SettingsRow
-          icon="autorenew"
-          title={t(`paywall:titles.${getPurchasePurpose(subscription)}`)}
-          subtitle={t('subscription.comparePlans')}
-          onPress={() => navigation.navigate('Paywall')}
-        />
-        {store !== null && (
+      {store !== null && (
+        <RowGroup>
           <SettingsRow
             isExternal
             icon="store-outline"
@@ -41,11 +45,9 @@ export function SubscriptionScreen({ navigation }: ScreenProps<'Subscription'>) 
             subtitle={t('subscription.storeActions')}
             onPress={() => openUrl(STORE_MANAGEMENT_URLS[store])}
           />
-        )}
-      </RowGroup>
-      <Text variant="caption" color="textSecondary" align="center">
-        {t('subscription.cancellationAdvice')}
-      </Text>
+        </RowGroup>
+      )}
+      <Footnote>{t('subscription.cancellationAdvice')}</Footnote>
     </Screen>
   );
 }
