@@ -57,8 +57,8 @@ class SpoolDelivery:
         while True:
             try:
                 await self.deliver_backlog()
-            except OSError:
-                logger.exception("spool_unavailable")
+            except OSError as error:
+                logger.error("spool_unavailable", error=str(error))
             await asyncio.sleep(interval_s)
 
     async def _upload_recording(self, entry: SpoolEntry) -> bool:

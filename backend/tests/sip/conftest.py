@@ -2,6 +2,8 @@ from contextlib import ExitStack
 
 import pytest
 
+from gateway.media.pcm import encode_wav
+from tests.support.gateway.audio import load_speech
 from tests.support.gateway.media_peer import MediaPeer
 from tests.support.gateway.process import GatewayProcess
 from tests.support.gateway.scenario import create_sdp, exchange_invite, receive_bye
@@ -18,6 +20,12 @@ def exit_stack():
 @pytest.fixture
 def telephony_server(exit_stack):
     return exit_stack.enter_context(TelephonyServer())
+
+
+@pytest.fixture
+def long_greeting(telephony_server):
+    """Keep a silent call in progress for the whole test, even on a slow machine."""
+    telephony_server.prompts["greeting"] = encode_wav(load_speech(duration_s=60))
 
 
 @pytest.fixture

@@ -2,7 +2,8 @@
 
 import pytest
 
-from gateway.media.pcm import BEEP, encode_wav, generate_silence
+from gateway.calls import PROMPT_PADDING
+from gateway.media.pcm import BEEP, generate_silence
 from tests.support.gateway.audio import PCMA, PCMU, encode_g711, load_speech, quantize_audio
 from tests.support.gateway.scenario import (
     create_sdp,
@@ -13,6 +14,7 @@ from tests.support.gateway.scenario import (
 )
 from tests.support.gateway.speech_call import SpeechCall, place_speech_call
 from tests.support.gateway.telephony_server import PROMPT
+from tests.support.polling import wait_until
 
 
 def test_rejected_call_is_declined_without_an_answer(gateway, telephony_server, run_sipp):
@@ -30,9 +32,9 @@ def test_play_sends_the_prompt_without_a_beep_and_hangs_up(
 
     run_sipp(gateway, exchange_invite(create_sdp(peer.port)), receive_bye())
 
-    assert peer.has_received(PROMPT)
-    assert not peer.has_received(BEEP)
     assert telephony_server.wait_for_end_event() == {"has_recording": False}
+    assert wait_until(lambda: peer.has_received(PROMPT + PROMPT_PADDING))
+    assert not peer.has_received(BEEP)
 
 
 def test_fallback_replaces_an_unavailable_prompt(gateway, telephony_server, run_sipp, peer):
@@ -41,7 +43,7 @@ def test_fallback_replaces_an_unavailable_prompt(gateway, telephony_server, run_
 
     run_sipp(gateway, exchange_invite(create_sdp(peer.port)), receive_bye())
 
-    assert peer.has_received(PROMPT)
+    assert wait_until(lambda: peer.has_received(PROMPT))
 
 
 def test_call_that_the_api_did_not_store_has_no_end_event(gateway, telephony_server, run_sipp):
@@ -68,8 +70,8 @@ def test_record_plays_prompt_and_beep_then_stores_the_exact_samples(
     assert telephony_server.end_events == [{"has_recording": True}]
 
 
+@pytest.mark.usefixtures("long_greeting")
 def test_hang_up_during_the_greeting_leaves_no_recording(gateway, telephony_server, run_sipp):
-    telephony_server.prompts["greeting"] = encode_wav(load_speech(duration_s=30))
     g711_audio = encode_g711(load_speech(duration_s=1))
 
     run_sipp(gateway, exchange_invite(), stream_audio(1), send_bye(), g711_audio=g711_audio)

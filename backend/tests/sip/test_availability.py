@@ -42,6 +42,7 @@ def test_call_gets_503_when_the_spool_is_unwritable(gateway, run_sipp):
     assert gateway.read_metric("refused_calls_total", reason="resource_unavailable") == 1
 
 
+@pytest.mark.usefixtures("long_greeting")
 def test_call_gets_503_at_the_call_limit(start_gateway, run_sipp):
     gateway = start_gateway(MAX_CALLS=1)
     run_sipp(gateway, exchange_invite())
@@ -51,6 +52,7 @@ def test_call_gets_503_at_the_call_limit(start_gateway, run_sipp):
     assert gateway.read_metric("refused_calls_total", reason="call_limit") == 1
 
 
+@pytest.mark.usefixtures("long_greeting")
 def test_ended_call_no_longer_counts_towards_the_limit(start_gateway, telephony_server, run_sipp):
     gateway = start_gateway(MAX_CALLS=1)
     run_sipp(gateway, exchange_invite(), send_bye())
@@ -72,13 +74,14 @@ def test_sigterm_finishes_the_call_in_progress(gateway, telephony_server):
     assert telephony_server.wait_for_recording().startswith(quantize_audio(speech))
 
 
-@pytest.mark.usefixtures("recording_call")
+@pytest.mark.usefixtures("long_greeting")
 @pytest.mark.parametrize(
     "steps",
     [REFUSED_INVITE, send_request("OPTIONS") + receive_response(503)],
     ids=["INVITE", "OPTIONS"],
 )
 def test_draining_gateway_answers_503(gateway, run_sipp, steps):
+    run_sipp(gateway, exchange_invite())
     gateway.process.terminate()
     gateway.wait_for_log_event("gateway_draining")
 

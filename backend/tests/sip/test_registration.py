@@ -72,7 +72,9 @@ def test_binding_is_refreshed_before_its_own_expiry(start_registration):
 
     registrar.wait_for_success()
 
-    *_, response, refresh = registrar.read_trace()
+    # The trace can also hold retransmissions.
+    response = next(message for message in registrar.read_trace() if "200 OK" in message.text)
+    refresh = next(message for message in registrar.read_trace() if "CSeq: 2" in message.text)
     assert 2 < (refresh.time - response.time).total_seconds() < 10
 
 

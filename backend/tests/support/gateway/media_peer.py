@@ -1,6 +1,7 @@
 """The trunk's RTP socket, for what SIPp cannot do: listen, and send packets that a test chooses."""
 
 import itertools
+import socket
 import socketserver
 import threading
 import time
@@ -11,10 +12,11 @@ from typing import Any, Self
 from aiortp import RtpPacket
 
 from gateway.media.pcm import BEEP, FRAME_DURATION_S
+from gateway.media.polled_socket import RECORDING_BUFFER_BYTES
 from gateway.network import Address
 from tests.support.gateway.audio import decode_g711, measure_similarity
 from tests.support.polling import wait_until
-from tests.support.ports import LOOPBACK_HOST
+from tests.support.ports import LOOPBACK_HOST, reserve_port
 
 MIN_G711_SIMILARITY = 0.999
 # Only one packet a second follows the beep, so it stays among the newest for over half a minute.
@@ -32,8 +34,10 @@ class MediaPeer(socketserver.UDPServer):
     """A context manager that collects what the gateway sends to `port`."""
 
     def __init__(self, host: str = LOOPBACK_HOST) -> None:
-        super().__init__((host, 0), socketserver.BaseRequestHandler)
-        self.port = self.server_address[1]
+        self.port = reserve_port()
+        super().__init__((host, self.port), socketserver.BaseRequestHandler)
+        # The receiving thread can fall seconds behind on a loaded machine.
+        self.socket.setsockopt(socket.SOL_SOCKET, socket.SO_RCVBUF, RECORDING_BUFFER_BYTES)
         self.received: list[ReceivedPacket] = []
 
     def __enter__(self) -> Self:

@@ -1,8 +1,11 @@
 """`python -m gateway` as a child process."""
 
 import json
+import socket
 import subprocess
 import sys
+from contextlib import suppress
+from functools import cache
 from pathlib import Path
 from typing import Any, Self
 
@@ -11,9 +14,23 @@ from prometheus_client.parser import text_string_to_metric_families
 
 from gateway.media.pcm import count_bytes
 from tests.support.polling import wait_until
-from tests.support.ports import LOOPBACK_HOST, reserve_port
+from tests.support.ports import LOOPBACK_HOST, TEST_PORTS, reserve_port
 
 BACKEND_DIRECTORY = Path(__file__).parents[3]
+START_TIMEOUT_S = 90
+# Enough for the default MAX_CALLS.
+RTP_PORT_COUNT = 600
+
+
+@cache
+def reserve_rtp_ports() -> range:
+    """Return this process's own RTP range, so that its stray packets reach no parallel test."""
+    for first_port in range(10000, TEST_PORTS.start - RTP_PORT_COUNT, RTP_PORT_COUNT):
+        with suppress(OSError):
+            # This TCP listener is the lock of the range, and stays open until the process exits.
+            socket.create_server((LOOPBACK_HOST, first_port)).detach()
+            return range(first_port, first_port + RTP_PORT_COUNT)
+    raise OSError(f"no range of {RTP_PORT_COUNT} RTP ports is free")
 
 
 class GatewayProcess:
@@ -35,6 +52,8 @@ class GatewayProcess:
             "TELEPHONY_SECRET": secret,
             "SIP_HOST": LOOPBACK_HOST,
             "SIP_PORT": self.sip_port,
+            "RTP_PORT_MIN": reserve_rtp_ports()[0],
+            "RTP_PORT_MAX": reserve_rtp_ports()[-1],
             "TRUNK_ADDRESSES": LOOPBACK_HOST,
             "SPOOL_DIRECTORY": self.spool_directory,
             "SPOOL_RETRY_INTERVAL_S": 0.5,
@@ -61,18 +80,22 @@ class GatewayProcess:
                 stdout=log_file,
                 stderr=subprocess.STDOUT,
             )
-        self.wait_for_log_event("gateway_started")
+        try:
+            self.wait_for_log_event("gateway_started", START_TIMEOUT_S)
+        except TimeoutError:
+            self.kill()
+            raise
 
     def kill(self) -> None:
         self.process.kill()
         self.process.wait()
 
     def list_log_events(self, name: str) -> list[dict[str, Any]]:
-        lines = self.log_path.read_text().splitlines()
+        *lines, _incomplete_line = self.log_path.read_text().split("\n")
         return [json.loads(line) for line in lines if f'"event": "{name}"' in line]
 
-    def wait_for_log_event(self, name: str) -> dict[str, Any]:
-        wait_until(lambda: bool(self.list_log_events(name)) or self.process.poll() is not None)
+    def wait_for_log_event(self, name: str, timeout_s: float = 30) -> dict[str, Any]:
+        wait_until(lambda: self.list_log_events(name) or self.process.poll() is not None, timeout_s)
         if events := self.list_log_events(name):
             return events[0]
         raise ChildProcessError(f"gateway exited before {name}:\n{self.log_path.read_text()}")

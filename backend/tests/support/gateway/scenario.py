@@ -12,6 +12,8 @@ from tests.support.ports import LOOPBACK_HOST
 CALLER_NUMBER = "+393335550123"
 SERVICE_NUMBER = "+390655500199"
 AUDIO_FILE_NAME = "audio.g711"
+# The standard 500 ms expires on a loaded machine, and SIPp can abort on the duplicate response.
+RETRANSMISSION_TIMER = 'retrans="10000"'
 
 
 def create_sdp(
@@ -59,7 +61,7 @@ def send_request(
         f"{method} sip:[field0]@[remote_ip]:[remote_port] SIP/2.0",
         *(f"{name}: {value}" for name, value in all_headers.items()),
     ]
-    return send_message(lines, body, attributes="" if method == "ACK" else 'retrans="500"')
+    return send_message(lines, body, attributes="" if method == "ACK" else RETRANSMISSION_TIMER)
 
 
 def send_response(status: str, *header_lines: str) -> str:

@@ -69,6 +69,8 @@ class Sipp:
             *("-trace_err", "-error_file", "errors.log"),
             *("-bind_local", "-i", host, "-p", str(self.port), "-mi", host, "-ci", host),
             *("-mp", str(reserve_port())),
+            # The watchdog ends SIPp when a loaded machine delays its timers.
+            *("-watchdog_interval", "0"),
             *("-inf", "called.csv", "-key", "caller", caller_number),
             *("-cid_str", f"{self._call_id_prefix}-%u"),
             *("-m", str(call_count), "-l", str(call_count), "-r", str(calls_per_second)),

@@ -8,6 +8,7 @@ from werkzeug import Response
 from gateway.media.pcm import decode_wav, encode_wav, generate_tone
 from tests.support.local_server import LocalServer, create_json_response
 from tests.support.polling import wait_until
+from tests.support.ports import reserve_port
 
 TELEPHONY_SECRET = "telephony-secret-of-the-gateway-tests"
 PROMPT = generate_tone(frequency_hz=440, duration_s=0.4, level_dbfs=-20)
@@ -18,6 +19,8 @@ class TelephonyServer(LocalServer):
 
     def __init__(self):
         super().__init__()
+        # After `stop_listening`, the kernel could give an ephemeral port to a parallel test.
+        self._server.port = reserve_port()
         self.decision = {"action": "record", "prompt_key": "greeting", "max_duration_s": 120}
         self.decision_allowed = threading.Event()
         self.decision_allowed.set()
