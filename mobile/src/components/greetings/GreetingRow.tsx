@@ -6,7 +6,7 @@ import type { Greeting } from '../../api/greetings';
 import { formatDuration } from '../../utils/date';
 import { getGreetingTarget } from '../../utils/greetingTargets';
 import { PlayButton } from '../player/PlayButton';
-import { ListItem } from '../ui';
+import { ListItem, useIsNarrowScreen } from '../ui';
 import { useTargetPresentation } from './useTargetPresentation';
 
 interface GreetingRowProps {
@@ -14,7 +14,7 @@ interface GreetingRowProps {
   /** Replaces the name of the greeting's target. */
   title?: string;
   isPlaybackDisabled?: boolean;
-  /** A control after the play button. */
+  /** A control after the play button. It replaces the detail and, on a narrow screen, the tile. */
   action?: ReactNode;
   onPress?: () => void;
 }
@@ -28,9 +28,10 @@ export function GreetingRow({
 }: GreetingRowProps) {
   const { t } = useTranslation('greetings');
   const presentation = useTargetPresentation(getGreetingTarget(greeting));
+  const isNarrowScreen = useIsNarrowScreen();
   const rowTitle = title ?? presentation.title;
   const details = [
-    presentation.detail,
+    !action && presentation.detail,
     t('row.audio', {
       source: t(`sources.${greeting.source}`),
       duration: formatDuration(greeting.duration_s),
@@ -41,7 +42,7 @@ export function GreetingRow({
     <ListItem
       title={rowTitle}
       subtitle={details.filter(Boolean).join(' · ')}
-      leading={presentation.tile}
+      leading={action && isNarrowScreen ? null : presentation.tile}
       onPress={onPress}
       action={
         <>

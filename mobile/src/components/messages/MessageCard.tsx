@@ -9,7 +9,7 @@ import { createThemedStyles, PRESSED_OPACITY } from '../../theme';
 import { formatDuration, formatRelativeDate } from '../../utils/date';
 import { CallerAvatar } from '../caller/CallerAvatar';
 import { CallerBadges, getCallerBadges } from '../caller/CallerBadges';
-import { Badge, Card, Icon, SelectionMark, Text, Touchable } from '../ui';
+import { Badge, Card, Icon, SelectionMark, Text, Touchable, useIsNarrowScreen } from '../ui';
 import { getTranscriptText, TranscriptPreview } from './TranscriptPreview';
 
 interface MessageCardProps extends Pick<
@@ -28,6 +28,7 @@ export function MessageCard({ message, now, isSelected, ...pressableProps }: Mes
   const { t } = useTranslation('messages');
   const styles = useStyles();
   const caller = useCaller(message);
+  const isNarrowScreen = useIsNarrowScreen();
   const date = formatRelativeDate(message.started_at, now);
   const label = [
     caller.displayName,
@@ -60,7 +61,7 @@ export function MessageCard({ message, now, isSelected, ...pressableProps }: Mes
         <TranscriptPreview message={message} />
         <View style={styles.badges}>
           <Badge icon="play" label={formatDuration(message.duration_s)} />
-          <CallerBadges caller={caller} />
+          <CallerBadges caller={caller} compact={isNarrowScreen} />
         </View>
       </View>
     </Card>
