@@ -1,8 +1,6 @@
 import { blockNumber, openBlockList } from '../support/blocks';
 import { expect } from '../support/fixtures';
-import { defineScene } from '../support/scenes';
-
-const LONG_NAME_NUMBER = '+393665550172';
+import { defineScene, LONG_NAME_NUMBER } from '../support/scenes';
 
 defineScene('blocks/list', async ({ app, page, server }) => {
   const account = await app.launchWithAccount();

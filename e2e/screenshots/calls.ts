@@ -1,7 +1,5 @@
 import { expect } from '../support/fixtures';
-import { defineScene } from '../support/scenes';
-
-const LONG_NAME_NUMBER = '+393665550172';
+import { defineScene, LONG_NAME_NUMBER } from '../support/scenes';
 
 defineScene('calls/list', async ({ app, page }) => {
   await app.launchWithAccount({ template: 'basic' });

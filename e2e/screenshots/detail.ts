@@ -8,9 +8,8 @@ import {
   tapWaveform,
 } from '../support/messageDetail';
 import type { PreviewApp } from '../support/PreviewApp';
-import { defineScene } from '../support/scenes';
+import { defineScene, LONG_NAME_NUMBER } from '../support/scenes';
 
-const LONG_NAME_NUMBER = '+393665550172';
 const UNKNOWN_MESSAGE_ID = '00000000-0000-4000-8000-000000000000';
 
 async function openUncachedMessage(app: PreviewApp, page: Page): Promise<void> {

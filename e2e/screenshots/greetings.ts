@@ -3,9 +3,13 @@ import type { Page } from '@playwright/test';
 import type { Account, DevServer } from '../support/DevServer';
 import { expect } from '../support/fixtures';
 import { startNewRule } from '../support/greetings';
-import { defineScene } from '../support/scenes';
+import { createGroupWithGreeting } from '../support/groups';
+import { defineScene, LONG_NAME_NUMBER } from '../support/scenes';
 
-const LONG_GROUP_NAME = 'Genitori della scuola primaria Garibaldi';
+const LONG_NAME_GROUP = {
+  name: 'Genitori della scuola primaria Garibaldi',
+  members: [{ number_e164: LONG_NAME_NUMBER, label: null }],
+};
 
 async function createGreeting(server: DevServer, account: Account, target: object): Promise<void> {
   const rule = await server.sendRequest('POST', '/greetings', { account, data: target });
@@ -28,12 +32,8 @@ async function simulateDowngrade(page: Page): Promise<void> {
 
 defineScene('greetings/list', async ({ app, page, server }) => {
   const account = await server.createAccount();
-  const group = await server.sendRequest('POST', '/groups', {
-    account,
-    data: { name: LONG_GROUP_NAME },
-  });
   await createGreeting(server, account, { kind: 'private' });
-  await createGreeting(server, account, { kind: 'group', target_group_id: group.id });
+  await createGroupWithGreeting(server, account, LONG_NAME_GROUP);
   await createGreeting(server, account, { kind: 'caller', target_number: '+393475550111' });
   await app.launch({ account });
   await app.openTab('Saluti');

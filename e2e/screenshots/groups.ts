@@ -1,14 +1,14 @@
 import { expect } from '../support/fixtures';
 import { createGroupWithGreeting, openGroups } from '../support/groups';
 import { openMessage } from '../support/messageDetail';
-import { defineScene } from '../support/scenes';
+import { defineScene, LONG_NAME_NUMBER } from '../support/scenes';
 
 /** Shares Mamma with the sample group Famiglia, whose greeting is older. */
 const LONG_NAME_GROUP = {
   name: 'Genitori della classe terza B di Tommaso',
   members: [
     { number_e164: '+393475550111', label: null },
-    { number_e164: '+393665550172', label: null },
+    { number_e164: LONG_NAME_NUMBER, label: null },
     { number_e164: '+390655500177', label: null },
   ],
 };

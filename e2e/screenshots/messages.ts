@@ -1,8 +1,6 @@
 import { expect } from '../support/fixtures';
 import { searchMessages, startDrag, swipeElement } from '../support/messages';
-import { defineScene } from '../support/scenes';
-
-const LONG_NAME_NUMBER = '+393665550172';
+import { defineScene, LONG_NAME_NUMBER } from '../support/scenes';
 
 for (const template of ['basic', 'premium', 'expired'] as const) {
   defineScene(`messages/${template}`, async ({ app, page }) => {

@@ -66,6 +66,16 @@ defineScene('settings/tab-grace-unverified', async ({ app, page, server }) => {
   await expect(page.getByText('Rinnovo non riuscito')).toBeVisible();
 });
 
+defineScene('settings/line-released', async ({ app, page, server }) => {
+  const account = await server.createAccount({ template: 'expired', withSampleData: false });
+  const me = await server.sendRequest('GET', '/me', { account });
+  await page.route('/me', (route) => route.fulfill({ json: { ...me, service_number: null } }));
+  await app.launch({ account });
+  await app.openTab('Chiamate');
+  await page.getByRole('button', { name: 'Controlla l’inoltro' }).click();
+  await expect(page.getByText('La tua linea è sospesa')).toBeVisible();
+});
+
 defineScene('settings/password-code-refused', async ({ app, page }) => {
   await app.launchWithAccount({ withSampleData: false });
   await openSettings({ app, page }, 'Cambia password');

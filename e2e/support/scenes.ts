@@ -5,6 +5,9 @@ import type { Page } from '@playwright/test';
 
 import { expect, test, type Fixtures } from './fixtures';
 
+/** The number of the sample contact whose name has 40 characters. */
+export const LONG_NAME_NUMBER = '+393665550172';
+
 const OUTPUT_DIRECTORY = resolve(__dirname, '../../screenshots');
 const COLOR_SCHEMES = ['light', 'dark'] as const;
 const PHONES = [
@@ -28,7 +31,8 @@ async function saveScreenshot(page: Page, path: string): Promise<void> {
 async function findAccessibilityViolations(page: Page): Promise<string[]> {
   const { violations } = await new AxeBuilder({ page })
     .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
-    // This rule is about scrolling with a keyboard in a browser, and has no equivalent on a phone.
+    // This rule requires a `tabIndex` on every scroll view that holds only text, for a browser's
+    // keyboard. VoiceOver and TalkBack scroll a native view without it, so the app sets none.
     .disableRules('scrollable-region-focusable')
     .setLegacyMode()
     .analyze();
