@@ -1,6 +1,6 @@
 import pytest
 from aiortp import RtpPacket
-from hypothesis import given, settings
+from hypothesis import HealthCheck, given, settings
 from hypothesis import strategies as st
 
 from gateway.media.decoder import RtpDecoder
@@ -109,7 +109,9 @@ def test_digit_is_reported_once_and_adds_no_audio():
     assert decode_stream(datagrams) == (EXPECTED_AUDIO * 2, ["5"])
 
 
-@settings(derandomize=True, database=None, deadline=None)
+@settings(
+    derandomize=True, database=None, deadline=None, suppress_health_check=[HealthCheck.too_slow]
+)
 @given(st.lists(ANY_PACKET | st.binary(), max_size=30))
 def test_any_datagrams_decode_to_whole_samples(datagrams):
     audio, _ = decode_stream(datagrams)

@@ -1,7 +1,7 @@
 from dataclasses import asdict
 
 import pytest
-from hypothesis import given, settings
+from hypothesis import HealthCheck, given, settings
 from hypothesis import strategies as st
 
 from app.schemas.telephony import InboundCall
@@ -27,7 +27,13 @@ HEADER_VALUES = st.lists(st.sampled_from(SIP_TOKENS) | ANY_BYTES, max_size=10).m
 URI_VALUES = HEADER_VALUES.map("<sip:{}@trunk>;tag=1".format)
 
 
-@settings(derandomize=True, database=None, deadline=None, max_examples=300)
+@settings(
+    derandomize=True,
+    database=None,
+    deadline=None,
+    max_examples=300,
+    suppress_health_check=[HealthCheck.too_slow],
+)
 @given(st.dictionaries(st.sampled_from(HEADER_NAMES), HEADER_VALUES | URI_VALUES, max_size=3))
 async def test_no_header_value_breaks_the_gateway_or_the_api_contract(headers):
     trunk = MemoryTrunk()
