@@ -1,7 +1,8 @@
 """Entry point: `python -m gateway`."""
 
-import asyncio
 import gc
+
+import uvloop
 
 from app.core.logging import configure_logging
 from app.core.settings import load_settings
@@ -11,4 +12,4 @@ from gateway.settings import GatewaySettings
 configure_logging()
 # A full collection would otherwise scan every imported object while calls wait for audio.
 gc.freeze()
-asyncio.run(run_gateway(load_settings(GatewaySettings)))
+uvloop.run(run_gateway(load_settings(GatewaySettings)))
