@@ -1,5 +1,5 @@
 import pytest
-from hypothesis import given, settings
+from hypothesis import HealthCheck, given, settings
 from hypothesis import strategies as st
 
 from app.core.spoken_numbers import merge_spoken_numbers
@@ -127,7 +127,7 @@ def test_long_run_of_ambiguous_number_words_takes_bounded_time():
     assert find_phone_numbers("tre, cento, venti, due, " * 25) == []
 
 
-@settings(derandomize=True, database=None, deadline=None)
+@settings(derandomize=True, deadline=None, suppress_health_check=[HealthCheck.too_slow])
 @given(st.lists(st.text(min_size=1) | st.sampled_from(["più", "doppio", "tre", "0", "+", "sei"])))
 def test_arbitrary_words_stay_in_order(texts):
     words = [TranscribedWord(text, index) for index, text in enumerate(texts)]
