@@ -1,15 +1,14 @@
-"""Search conditions and highlighted excerpts for messages."""
+"""Search of messages by the words of the transcript and by the caller's number."""
 
 import re
 import unicodedata
 from collections.abc import Sequence
 from dataclasses import dataclass
 from functools import reduce
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, Text, cast, false, func, null, select
-from sqlalchemy.dialects.postgresql import TSQUERY, array
+from sqlalchemy import ColumnElement, Select, Text, cast, false, func, select
+from sqlalchemy.dialects.postgresql import TSQUERY
 
 from app.core.phone_numbers import format_phone_number, normalize_phone_number, remove_separators
 from app.models import Call, Message, db
@@ -19,19 +18,26 @@ from app.services.context import get_settings
 from app.services.pagination import ItemT, Page, PageRequest, fetch_page, order_from_cursor
 
 SEARCH_WINDOW_SIZE = 500
+# A number fragment of this length seldom matches enough callers to fill a page from the window.
+MIN_SELECTIVE_FRAGMENT_LENGTH = 4
 
-# A private-use character, which no transcript contains.
-MATCH_DELIMITER = "\ue000"
-HEADLINE_OPTIONS = f"HighlightAll=true, StartSel={MATCH_DELIMITER}, StopSel={MATCH_DELIMITER}"
-EXCERPT_LEADING_WORD_COUNT = 2
 # An article or a preposition before an apostrophe, as in "dell'officina".
 ELIDED_WORD = re.compile(r"\w+['’](?=\w{2})")
 
 
 @dataclass(frozen=True)
-class ExcerptSegment:
-    text: str
-    is_match: bool
+class SearchTerms:
+    """A message matches if it matches any of the three."""
+
+    text_query: ColumnElement[str] | None
+    number_fragment: str
+    numbers: list[str]
+
+
+def parse_search_terms(query: str, numbers: list[str]) -> SearchTerms:
+    words = _split_words(query)
+    text_query = _build_text_query(words) if words else None
+    return SearchTerms(text_query, _parse_number_fragment(query), numbers)
 
 
 def list_caller_numbers(user_id: UUID, fragment: str = "") -> list[str]:
@@ -48,59 +54,39 @@ def list_caller_numbers(user_id: UUID, fragment: str = "") -> list[str]:
 
 
 def fetch_search_page(
-    statement: Select[ItemT],
-    user_id: UUID,
-    query: str,
-    numbers: list[str],
-    page_request: PageRequest,
+    statement: Select[ItemT], user_id: UUID, terms: SearchTerms, page_request: PageRequest
 ) -> Page[ItemT]:
     """Search the next `SEARCH_WINDOW_SIZE` messages, and all of them if the page is not full.
 
     Frequent matches are found fastest in list order, and rare ones through the search indexes.
     PostgreSQL cannot choose between the two, because it keeps no word statistics by account.
     """
-    condition = _build_search_condition(user_id, query, numbers)
-    sort_columns = (Message.started_at, Message.id)
+    condition = _build_search_condition(user_id, terms)
+    if len(terms.number_fragment) < MIN_SELECTIVE_FRAGMENT_LENGTH:
+        # No index serves IS TRUE, so this statement reads only the window.
+        window = statement.where(_is_in_window(user_id, page_request.cursor), condition.is_(True))
+        page = fetch_page(window, Message.started_at, Message.id, page_request)
+        if page.next_cursor:
+            return page
+    return fetch_page(statement.where(condition), Message.started_at, Message.id, page_request)
+
+
+def _is_in_window(user_id: UUID, cursor: str) -> ColumnElement[bool]:
+    """Matches nothing unless more than `SEARCH_WINDOW_SIZE` messages follow `cursor`."""
     start_times = order_from_cursor(
-        select(Message.started_at).where(is_listed(user_id)), *sort_columns, page_request.cursor
+        select(Message.started_at).where(is_listed(user_id)), Message.started_at, Message.id, cursor
     )
-    window_start = start_times.offset(SEARCH_WINDOW_SIZE).limit(1).scalar_subquery()
-    # No index serves IS TRUE, so this statement reads only the window.
-    window_statement = statement.where(Message.started_at >= window_start, condition.is_(True))
-    page = fetch_page(window_statement, *sort_columns, page_request)
-    if page.next_cursor:
-        return page
-    return fetch_page(statement.where(condition), *sort_columns, page_request)
+    return Message.started_at >= start_times.offset(SEARCH_WINDOW_SIZE).limit(1).scalar_subquery()
 
 
-def build_headlines(query: str) -> ColumnElement[Any]:
-    """Select the transcript once for each configuration, with the matches of `query` delimited."""
-    words = _split_words(query)
-    if not words:
-        return null()
-    text_query = _build_text_query(words)
-    return array(
-        func.ts_headline(config, Message.transcript, text_query, HEADLINE_OPTIONS)
-        for config in (STEMMED_SEARCH_CONFIG, LITERAL_SEARCH_CONFIG)
-    )
-
-
-def parse_excerpt(headlines: Sequence[str | None] | None) -> list[ExcerptSegment] | None:
-    """Return the headline with the most matches, starting shortly before the first of them."""
-    headline = max(
-        filter(None, headlines or []), key=lambda text: text.count(MATCH_DELIMITER), default=""
-    )
-    return _parse_headline(headline) if MATCH_DELIMITER in headline else None
-
-
-def _build_search_condition(user_id: UUID, query: str, numbers: list[str]) -> ColumnElement[bool]:
-    """Match the words or the digits of `query`, or any of `numbers`."""
+def _build_search_condition(user_id: UUID, terms: SearchTerms) -> ColumnElement[bool]:
     condition: ColumnElement[bool] = false()
-    if words := _split_words(query):
-        scoped_query = func.scope_lexemes(user_id, cast(_build_text_query(words), Text))
+    if terms.text_query is not None:
+        scoped_query = func.scope_lexemes(user_id, cast(terms.text_query, Text))
         condition |= Message.search_vector.bool_op("@@")(cast(scoped_query, TSQUERY))
-    if fragment := _parse_number_fragment(query):
-        numbers = [*numbers, *list_caller_numbers(user_id, fragment)]
+    numbers = terms.numbers
+    if terms.number_fragment:
+        numbers = [*numbers, *list_caller_numbers(user_id, terms.number_fragment)]
     if numbers:
         condition |= _restrict_to_visible(is_any_of(Message.identified_number, numbers))
     return condition
@@ -120,10 +106,10 @@ def _split_words(query: str) -> list[str]:
     return re.findall(r"[^\W_]+", ELIDED_WORD.sub("", unicodedata.normalize("NFKC", query)))
 
 
-def _parse_number_fragment(query: str) -> str | None:
+def _parse_number_fragment(query: str) -> str:
     fragment = remove_separators(query)
     if not re.fullmatch(r"\+?[0-9]+", fragment):
-        return None
+        return ""
     # Up to four digits that start with 00 may be the end of a number rather than a country code.
     return re.sub(r"^00(?=[1-9][0-9]{2})", "+", fragment)
 
@@ -137,13 +123,3 @@ def _build_text_query(words: Sequence[str]) -> ColumnElement[str]:
         for word in words
     ]
     return reduce(func.tsquery_and, word_queries)
-
-
-def _parse_headline(headline: str) -> list[ExcerptSegment]:
-    parts = headline.split(MATCH_DELIMITER)
-    leading_words = parts[0].split(" ")
-    if len(leading_words) > EXCERPT_LEADING_WORD_COUNT + 1:
-        parts[0] = "…" + " ".join(leading_words[-EXCERPT_LEADING_WORD_COUNT - 1 :])
-    return [
-        ExcerptSegment(text, is_match=index % 2 == 1) for index, text in enumerate(parts) if text
-    ]

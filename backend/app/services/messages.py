@@ -24,12 +24,8 @@ from app.models.message import is_listed
 from app.services.access import require_active_subscription
 from app.services.callers import CallerDetails, describe_callers
 from app.services.context import get_current_time, get_integrations
-from app.services.message_search import (
-    ExcerptSegment,
-    build_headlines,
-    fetch_search_page,
-    parse_excerpt,
-)
+from app.services.message_excerpts import ExcerptSegment, build_headlines, parse_excerpt
+from app.services.message_search import fetch_search_page, parse_search_terms
 from app.services.pagination import Page, PageRequest, fetch_page
 from app.services.transactions import commit_changes
 
@@ -61,12 +57,13 @@ class MessageEntry:
 def list_messages(
     profile: Profile, page_request: PageRequest, *, unread: bool, query: str, numbers: list[str]
 ) -> Page[MessageEntry]:
-    headlines = build_headlines(query).label("headlines")
+    terms = parse_search_terms(query, numbers)
+    headlines = build_headlines(terms.text_query).label("headlines")
     statement = _select_rows(headlines).where(is_listed(profile.id))
     if unread:
         statement = statement.where(~Message.read)
     if query or numbers:
-        page = fetch_search_page(statement, profile.id, query, numbers, page_request)
+        page = fetch_search_page(statement, profile.id, terms, page_request)
     else:
         page = fetch_page(statement, Message.started_at, Message.id, page_request)
 
