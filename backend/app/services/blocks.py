@@ -11,7 +11,7 @@ from app.core.errors import ConflictError, ErrorCode
 from app.core.phone_numbers import normalize_phone_number, parse_phone_number
 from app.core.phone_prefixes import parse_prefix
 from app.models import BlockedPrefix, BlockEntry, Profile, db
-from app.services.access import get_owned_row, require_active_subscription
+from app.services.access import delete_owned_row, require_active_subscription
 from app.services.context import get_current_time
 from app.services.pagination import Page, PageRequest, fetch_page
 from app.services.row_limits import MAX_BLOCK_COUNT, MAX_BLOCKED_PREFIX_COUNT, require_capacity
@@ -77,5 +77,5 @@ def unblock_prefix(profile: Profile, prefix_id: UUID) -> None:
 
 def _delete_entry(model: type[BlockEntry | BlockedPrefix], profile: Profile, row_id: UUID) -> None:
     require_active_subscription(lock_profile(profile.id))
-    db.session.delete(get_owned_row(model, profile, row_id))
+    delete_owned_row(model, profile, row_id)
     commit_changes(profile.id, Resource.BLOCKS)

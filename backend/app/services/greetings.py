@@ -13,7 +13,12 @@ from app.core.errors import NotFoundError
 from app.core.phone_numbers import parse_phone_number
 from app.integrations.storage import generate_audio_key
 from app.models import Greeting, Group, Profile, db
-from app.services.access import get_owned_row, require_active_subscription, require_premium
+from app.services.access import (
+    delete_owned_row,
+    get_owned_row,
+    require_active_subscription,
+    require_premium,
+)
 from app.services.context import get_current_time, get_integrations
 from app.services.greeting_audio import convert_recording, synthesize_greeting
 from app.services.greeting_selection import is_in_service
@@ -101,7 +106,7 @@ def preview_text(profile: Profile, text: str, language: Language) -> bytes:
 def delete_greeting(profile: Profile, greeting_id: UUID) -> None:
     """Needs no Premium plan, so a downgraded subscriber can still remove a recorded voice."""
     require_active_subscription(lock_profile(profile.id))
-    db.session.delete(get_owned_row(Greeting, profile, greeting_id))
+    delete_owned_row(Greeting, profile, greeting_id)
     commit_changes(profile.id, *CHANGED_RESOURCES)
 
 
@@ -126,5 +131,6 @@ def _delete_abandoned_rules(user_id: UUID) -> None:
             Greeting.user_id == user_id,
             Greeting.audio_key.is_(None),
             Greeting.created_at < get_current_time() - MAX_EMPTY_RULE_AGE,
-        )
+        ),
+        execution_options={"synchronize_session": False},
     )

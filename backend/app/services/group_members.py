@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import Row, insert, select
+from sqlalchemy import Row, delete, insert, select
 from sqlalchemy.orm import Bundle
 
 from app.core.enums import Resource
@@ -85,10 +85,9 @@ def add_members(profile: Profile, group_id: UUID, members: Sequence[NewMember]) 
 def remove_member(profile: Profile, group_id: UUID, member_id: UUID) -> None:
     require_active_subscription(lock_profile(profile.id))
     group = get_owned_row(Group, profile, group_id)
-    member = db.session.scalar(select(GroupMember).filter_by(id=member_id, group_id=group.id))
-    if member is None:
+    statement = delete(GroupMember).filter_by(id=member_id, group_id=group.id)
+    if db.session.scalar(statement.returning(GroupMember.id)) is None:
         raise NotFoundError(f"GroupMember id={member_id} does not exist")
-    db.session.delete(member)
     commit_changes(profile.id, *RESOURCES_WITH_MEMBERS)
 
 

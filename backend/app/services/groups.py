@@ -10,7 +10,7 @@ from app.core.enums import Resource
 from app.core.errors import ConflictError, ErrorCode
 from app.core.phone_numbers import normalize_phone_number
 from app.models import Greeting, Group, GroupMember, Profile, db
-from app.services.access import get_owned_row, require_active_subscription
+from app.services.access import delete_owned_row, get_owned_row, require_active_subscription
 from app.services.context import get_current_time
 from app.services.greeting_selection import is_in_service
 from app.services.group_members import RESOURCES_WITH_MEMBERS
@@ -47,22 +47,30 @@ def list_groups(profile: Profile, page_request: PageRequest, *, number: str) -> 
 def create_group(profile: Profile, name: str) -> GroupEntry:
     require_active_subscription(lock_profile(profile.id))
     require_capacity(select(Group).filter_by(user_id=profile.id), MAX_GROUP_COUNT)
-    return _save_name(Group(user_id=profile.id, created_at=get_current_time()), name)
+    group = Group(user_id=profile.id, created_at=get_current_time())
+    _set_name(group, name)
+    db.session.add(group)
+    commit_changes(profile.id, Resource.GROUPS)
+    return GroupEntry(group, member_count=0, greeting_id=None)
 
 
 def rename_group(profile: Profile, group_id: UUID, name: str) -> GroupEntry:
     require_active_subscription(lock_profile(profile.id))
-    return _save_name(get_owned_row(Group, profile, group_id), name)
+    group = get_owned_row(Group, profile, group_id)
+    _set_name(group, name)
+    [entry] = _describe_groups([group])
+    commit_changes(profile.id, Resource.GROUPS)
+    return entry
 
 
 def delete_group(profile: Profile, group_id: UUID) -> None:
     """The database deletes the group's members and its greeting with it."""
     require_active_subscription(lock_profile(profile.id))
-    db.session.delete(get_owned_row(Group, profile, group_id))
+    delete_owned_row(Group, profile, group_id)
     commit_changes(profile.id, Resource.GREETINGS, *RESOURCES_WITH_MEMBERS)
 
 
-def _save_name(group: Group, name: str) -> GroupEntry:
+def _set_name(group: Group, name: str) -> None:
     existing_id = db.session.scalar(
         select(Group.id).where(
             Group.user_id == group.user_id, func.lower(Group.name) == func.lower(name)
@@ -73,11 +81,6 @@ def _save_name(group: Group, name: str) -> GroupEntry:
             ErrorCode.DUPLICATE_GROUP_NAME, f"Group id={existing_id} has the same name"
         )
     group.name = name
-    db.session.add(group)
-    db.session.flush()
-    [entry] = _describe_groups([group])
-    commit_changes(group.user_id, Resource.GROUPS)
-    return entry
 
 
 def _describe_groups(groups: Sequence[Group]) -> list[GroupEntry]:
