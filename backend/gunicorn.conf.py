@@ -13,3 +13,5 @@ control_socket_disable = True
 def post_worker_init(_worker: object) -> None:
     # A full collection would otherwise scan every imported object in the middle of a request.
     gc.freeze()
+    # The default threshold starts several collections during each list request.
+    gc.set_threshold(20_000)
