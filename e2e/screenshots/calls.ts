@@ -5,7 +5,7 @@ defineScene('calls/list', async ({ app, page }) => {
   await app.launchWithAccount({ template: 'basic' });
   await app.openTab('Chiamate');
   await expect(page.getByText('Ultimi 7 giorni')).toBeVisible();
-  await expect(page.getByText('Svelato', { exact: true })).toBeVisible();
+  await expect(page.getByRole('button', { name: '347 555 0198 Svelato' })).toBeVisible();
 });
 
 defineScene('calls/loading', async ({ app, page }) => {
