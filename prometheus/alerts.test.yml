@@ -223,3 +223,17 @@ tests:
           - exp_labels: { severity: warning }
             exp_annotations:
               summary: The purge is 12 hours behind. Check beat, the maintenance worker and the storage.
+
+  - name: A subscription that its store has not confirmed alerts
+    interval: 1m
+    input_series:
+      - series: rispondo_stale_subscriptions
+        values: 0 1
+    alert_rule_test:
+      - { alertname: SubscriptionsStale, eval_time: 0m, exp_alerts: [] }
+      - alertname: SubscriptionsStale
+        eval_time: 1m
+        exp_alerts:
+          - exp_labels: { severity: warning }
+            exp_annotations:
+              summary: Store polling fails or is behind. Read the log of the maintenance worker, or add workers.

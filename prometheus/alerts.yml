@@ -71,6 +71,12 @@ groups:
         annotations:
           summary: A paying account has no service number. Import numbers.
 
+      - alert: SubscriptionsStale
+        expr: rispondo_stale_subscriptions > 0
+        labels: { severity: warning }
+        annotations:
+          summary: Store polling fails or is behind. Read the log of the maintenance worker, or add workers.
+
       - alert: JobsDelayed
         expr: rispondo_oldest_job_age_seconds > 600
         labels: { severity: critical }

@@ -37,6 +37,11 @@ def _read_gauges() -> Iterator[GaugeMetricFamily]:
         "Paying accounts without a service number.",
         service_numbers.count_waiting_accounts(),
     )
+    yield GaugeMetricFamily(
+        "rispondo_stale_subscriptions",
+        "Active subscriptions that their store has not confirmed for two days.",
+        monitoring.count_stale_subscriptions(),
+    )
     yield _create_labelled_gauge(
         "rispondo_transcriptions",
         "Messages whose transcription is pending or has failed.",

@@ -4,8 +4,9 @@ from prometheus_client import CollectorRegistry
 from app.integrations.push import PermanentPushError
 from app.metrics import DatabaseCollector
 from app.services.service_numbers import import_numbers
+from app.services.subscriptions import refresh_subscriptions
 from tests.support.audio import create_silence
-from tests.support.purchases import POOL_NUMBERS
+from tests.support.purchases import NEW_ACCOUNT, POOL_NUMBERS, ScriptedPurchase
 
 
 @pytest.fixture
@@ -42,6 +43,18 @@ def test_paying_account_without_a_number_is_waiting(create_subscriber, read_metr
     create_subscriber(service_number=None, forwarding_verified=False)
 
     assert read_metric("waiting_accounts") == 1
+
+
+def test_subscription_is_stale_until_its_store_confirms_it(
+    create_subscriber, integrations, clock, call_service, read_metric
+):
+    ScriptedPurchase(integrations).submit_as(create_subscriber(**NEW_ACCOUNT))
+    clock.advance_time(hours=49)
+    assert read_metric("stale_subscriptions") == 1
+
+    call_service(refresh_subscriptions)
+
+    assert read_metric("stale_subscriptions") == 0
 
 
 def test_transcription_is_pending_until_its_job_runs(subscriber, telephony, run_jobs, read_metric):

@@ -4,9 +4,10 @@ from datetime import datetime, timedelta
 
 from sqlalchemy import func, select
 
-from app.core.enums import CallOutcome, JobKind, TranscriptState
-from app.models import Call, Job, Message, PushToken, db
+from app.core.enums import CallOutcome, JobKind, SubscriptionStatus, TranscriptState
+from app.models import Call, Job, Message, PushToken, Subscription, db
 from app.services.context import get_current_time
+from app.services.entitlements import LONG_REFRESH_INTERVAL
 
 RECENT_PERIOD = timedelta(hours=1)
 
@@ -33,6 +34,14 @@ def count_untranscribed_messages() -> dict[str, int]:
 def count_recent_push_failures() -> int:
     has_failed = PushToken.failed_at >= get_current_time() - RECENT_PERIOD
     return db.session.execute(select(func.count()).where(has_failed)).scalar_one()
+
+
+def count_stale_subscriptions() -> int:
+    statement = select(func.count()).where(
+        Subscription.status != SubscriptionStatus.EXPIRED,
+        Subscription.fetched_at < get_current_time() - 2 * LONG_REFRESH_INTERVAL,
+    )
+    return db.session.execute(statement).scalar_one()
 
 
 def get_oldest_job_ages_s() -> dict[str, float]:
