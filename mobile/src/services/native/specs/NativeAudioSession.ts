@@ -5,7 +5,7 @@ export interface Spec extends TurboModule {
   /** Idempotent. Android rejects with the code `audio_focus_denied`, as during a phone call. */
   activateSession(): Promise<void>;
   deactivateSession(): void;
-  /** Android only: iOS stops interrupted audio by itself. */
+  /** Android only, also when headphones disconnect. iOS stops interrupted audio by itself. */
   readonly onFocusLoss: CodegenTypes.EventEmitter<void>;
 }
 
