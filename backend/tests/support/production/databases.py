@@ -50,6 +50,10 @@ class PostgresServer(ServerProcess):
         self.process.send_signal(signal.SIGQUIT)
         self.process.wait()
 
+    def fetch_rows(self, query: LiteralString, *parameters: object) -> list[tuple[object, ...]]:
+        with psycopg.connect(self.url) as connection:
+            return connection.execute(query, parameters).fetchall()
+
     def wait_for_condition(self, condition: LiteralString, timeout_s: float = 120) -> None:
         """Wait until the SQL expression `condition` is true."""
         with psycopg.connect(self.url, autocommit=True) as connection:
