@@ -41,6 +41,15 @@ export async function overrideMessageDetail(
     const response = await route.fetch();
     await route.fulfill({ json: { ...(await response.json()), ...overrides } });
   });
+  // The player takes its duration from the list's copy of the message, which is shown first.
+  const { duration_s } = overrides;
+  if (duration_s !== undefined) {
+    await page.route('/messages?*', async (route) => {
+      const json = await (await route.fetch()).json();
+      const items = json.items.map((message: object) => ({ ...message, duration_s }));
+      await route.fulfill({ json: { ...json, items } });
+    });
+  }
 }
 
 /** About 300 words, of which the last is "Arrivederci." The call simulator has no script this long. */
