@@ -15,9 +15,15 @@ export function RowGroupCell({ isFirst, isLast, children }: RowGroupCellProps) {
   const styles = useStyles();
 
   return (
-    <View style={[styles.cell, isFirst && styles.firstCell, isLast && styles.lastCell]}>
-      {!isFirst && <Divider />}
+    <View
+      style={[
+        styles.cell,
+        isFirst && styles.firstCell,
+        isLast ? styles.lastCell : styles.overlappingCell,
+      ]}
+    >
       {children}
+      {!isLast && <Divider />}
     </View>
   );
 }
@@ -34,6 +40,8 @@ const useStyles = createThemedStyles(({ colors, radii }) => ({
     borderTopLeftRadius: radii.card,
     borderTopRightRadius: radii.card,
   },
+  // FlashList ignores a height error of one pixel, which would show as a gap between two cells.
+  overlappingCell: { marginBottom: -1, paddingBottom: 1 },
   lastCell: {
     borderBottomWidth: 1,
     borderBottomLeftRadius: radii.card,
