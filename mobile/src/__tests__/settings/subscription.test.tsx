@@ -11,12 +11,12 @@ const APPLE_URL = 'https://apps.apple.com/account/subscriptions';
 
 test.each([
   ['Si rinnova il 12 marzo 2027', {}],
-  ['Si rinnova l’8 marzo 2027', { period_end: '2027-03-08T11:00:00Z' }],
+  ['Si rinnova l’8 marzo 2027', { period_end: '2027-03-08T11:00:00' }],
   ['Scade il 12 marzo 2027', { auto_renews: false }],
   ['Scaduto il 12 marzo 2027', { status: 'expired' }],
   ['Rinnovo non riuscito', { status: 'grace' }],
 ] as const)('the plan row says "%s"', async (expectedText, changes) => {
-  const subscription = { period_end: '2027-03-12T11:00:00Z', ...changes };
+  const subscription = { period_end: '2027-03-12T11:00:00', ...changes };
 
   await renderSettingsTab({ me: buildMe({ subscription }) });
 
