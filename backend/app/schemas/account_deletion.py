@@ -3,4 +3,4 @@ from app.schemas.common import RequestSchema
 
 class AccountDeletionQuery(RequestSchema):
     forwarding_deactivated: bool = False
-    """The user's confirmation, required once the account has a service number."""
+    """The user's confirmation, required once the account has subscribed."""

@@ -5,6 +5,7 @@ from uuid import UUID
 import structlog
 from sqlalchemy import delete, select
 
+from app.core.enums import Plan
 from app.core.errors import ConflictError, ErrorCode
 from app.integrations.storage import StorageUnavailableError
 from app.models import Greeting, Message, Profile, SignInCode, db
@@ -18,11 +19,11 @@ logger = structlog.get_logger()
 def delete_account(user_id: UUID, *, forwarding_deactivated: bool) -> None:
     acquire_provisioning_lock()
     profile = lock_profile(user_id)
-    # Only the carrier knows whether forwarding is on, and it can be on without being verified.
-    if profile.service_number is not None and not forwarding_deactivated:
+    # Only the carrier knows whether forwarding is on: it can be unverified or outlive the number.
+    if profile.subscription.plan is not Plan.NONE and not forwarding_deactivated:
         raise ConflictError(
             ErrorCode.FORWARDING_NOT_DEACTIVATED,
-            "an account with a service_number requires forwarding_deactivated=true",
+            "an account that has ever subscribed requires forwarding_deactivated=true",
         )
     audio_keys = _list_audio_keys(user_id)
     release_number(profile)

@@ -115,6 +115,14 @@ def test_account_with_a_line_must_confirm_that_forwarding_is_off(
     assert subscriber.get("/me").status_code == 200
 
 
+def test_account_whose_number_was_released_must_confirm_that_forwarding_is_off(create_subscriber):
+    subscriber = create_subscriber(
+        status=SubscriptionStatus.EXPIRED, service_number=None, forwarding_verified=False
+    )
+
+    assert get_error(subscriber.delete("/me")) == (409, "forwarding_not_deactivated")
+
+
 def test_account_without_a_line_needs_no_confirmation(create_subscriber):
     assert create_subscriber(**NEW_ACCOUNT).delete("/me").status_code == 204
 

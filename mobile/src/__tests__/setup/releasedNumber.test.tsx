@@ -44,3 +44,9 @@ test('a renewal that finds no free number waits for one', async () => {
 
   expect(await screen.findByText('Preparo la tua linea')).toBeOnTheScreen();
 });
+
+test('account deletion still shows the deactivation code', async () => {
+  await renderApp({ me: RELEASED_ACCOUNT, route: { name: 'DeleteAccount' } });
+
+  expect(screen.getByText('##004#')).toBeOnTheScreen();
+});

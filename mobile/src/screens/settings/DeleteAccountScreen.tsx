@@ -15,8 +15,8 @@ import { DEACTIVATION_CODE } from '../../utils/forwardingCodes';
 
 export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>) {
   const { t } = useTranslation('settings', { keyPrefix: 'deletion' });
-  // Forwarding can be on without having been verified, so the service number decides.
-  const mayBeForwarding = useMe().service_number !== null;
+  // Forwarding can be on without having been verified, and after the number's release.
+  const mayBeForwarding = useMe().subscription.plan !== 'none';
   const deletion = useDeleteAccount();
   const [isDeactivated, setIsDeactivated] = useState(false);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
