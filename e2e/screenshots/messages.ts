@@ -34,6 +34,14 @@ defineScene('messages/offline', async ({ app, page }) => {
   await expect(page.getByText('Senza connessione')).toBeVisible();
 });
 
+defineScene('messages/offline-next-day', async ({ app, page }) => {
+  await page.clock.setSystemTime(Date.now() + 25 * 60 * 60 * 1000);
+  await app.launchWithAccount({ template: 'basic' });
+  await expect(page.getByText('Marco Bianchi')).toBeVisible();
+  await app.configure({ isConnected: false });
+  await expect(page.getByText('Ti aggiorno appena torni online')).toBeVisible();
+});
+
 defineScene('messages/banners', async ({ app, page, server }) => {
   const { email } = await app.launchWithAccount({
     template: 'basic',

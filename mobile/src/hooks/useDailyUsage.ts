@@ -1,23 +1,13 @@
-import { useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
-
 import type { Me } from '../api/me';
-import { invalidateResources } from '../api/resources';
+import { useIsOnline } from '../store/connection';
 import { useMe } from './me';
+import { useCurrentTime } from './useCurrentTime';
 
-/** Covers a device clock that runs slightly ahead of the server's. */
-const CLOCK_SKEW_MS = 2000;
-
-/** Returns today's usage, and refetches the daily figures when the server's day ends. */
-export function useDailyUsage(): Me['usage'] {
-  const queryClient = useQueryClient();
+/** Returns today's usage, or null when offline with only the figures of an earlier day. */
+export function useDailyUsage(): Me['usage'] | null {
   const { usage } = useMe();
+  const isOnline = useIsOnline();
+  const hasDayEnded = useCurrentTime() >= Date.parse(usage.resets_at);
 
-  useEffect(() => {
-    const delayMs = Math.max(0, Date.parse(usage.resets_at) - Date.now()) + CLOCK_SKEW_MS;
-    const timeoutId = setTimeout(() => invalidateResources(queryClient, ['me', 'calls']), delayMs);
-    return () => clearTimeout(timeoutId);
-  }, [queryClient, usage.resets_at]);
-
-  return usage;
+  return hasDayEnded && !isOnline ? null : usage;
 }

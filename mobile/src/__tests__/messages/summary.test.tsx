@@ -5,7 +5,7 @@ import { START_TIME } from '../support/clock';
 import { server } from '../support/fakeServer';
 import { pressButton } from '../support/interactions';
 import { buildMessage, serveMessages } from '../support/messages';
-import { getCurrentRoute, renderApp, returnToForeground } from '../support/renderApp';
+import { getCurrentRoute, renderApp, returnToForeground, setConnected } from '../support/renderApp';
 
 function buildBasicMe(usedCount: number, resetsAt = START_TIME.add(1, 'day')) {
   return buildMe({
@@ -45,6 +45,16 @@ describe('the summary card', () => {
     server.respond('GET /me', buildBasicMe(0));
 
     expect(await screen.findByText('0/3')).toBeOnTheScreen();
+  });
+
+  test('hides the figures of an earlier day while offline', async () => {
+    const services = await renderApp({ me: buildBasicMe(3, START_TIME.subtract(1, 'hour')) });
+
+    await setConnected(services, false);
+
+    expect(screen.getByText('Ti aggiorno appena torni online')).toBeOnTheScreen();
+    expect(screen.queryByText('3/3')).not.toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Passa a Premium' })).not.toBeOnTheScreen();
   });
 });
 

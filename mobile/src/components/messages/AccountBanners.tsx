@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useMe, useRights } from '../../hooks/me';
+import { useDailyUsage } from '../../hooks/useDailyUsage';
 import { GraceBanner } from '../settings/GraceBanner';
 import { NotificationPermissionBanner } from '../settings/NotificationPermissionBanner';
 import { Banner } from '../ui';
@@ -11,7 +12,8 @@ import { ContactsPermissionBanner } from './ContactsPermissionBanner';
 export function AccountBanners({ hasMessages }: { hasMessages: boolean }) {
   const { t } = useTranslation('messages', { keyPrefix: 'banners' });
   const navigation = useNavigation();
-  const { forwarding_verified, usage } = useMe();
+  const { forwarding_verified } = useMe();
+  const usage = useDailyUsage();
   const { isActive } = useRights();
 
   if (!isActive) {
@@ -30,7 +32,7 @@ export function AccountBanners({ hasMessages }: { hasMessages: boolean }) {
           }}
         />
       )}
-      {usage.full_messages === usage.message_limit && (
+      {usage && usage.full_messages === usage.message_limit && (
         <Banner
           icon="crown-outline"
           tone="primary"

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import type { Me } from '../../api/me';
 import { useMe } from '../../hooks/me';
 import { useDailyUsage } from '../../hooks/useDailyUsage';
+import { useMidnightRefetch } from '../../hooks/useMidnightRefetch';
 import { createThemedStyles } from '../../theme';
 import {
   Button,
@@ -32,6 +33,10 @@ export function SummaryCard() {
   const usage = useDailyUsage();
   const isCompact = useIsShortScreen();
   const isExpired = lineStatus === 'expired';
+  const usageTitle = usage
+    ? t('summary.answered', { count: usage.answered_call_count })
+    : t('summary.offlineTitle');
+  useMidnightRefetch();
 
   return (
     <GradientCard style={[styles.card, isCompact && styles.compactCard]}>
@@ -59,7 +64,7 @@ export function SummaryCard() {
         >
           {isExpired
             ? t('summary.expiredTitle')
-            : t('summary.answered', { count: usage.answered_call_count })}
+            : usageTitle}
         </Text>
         {isExpired && (
           <>
@@ -76,10 +81,12 @@ export function SummaryCard() {
           </>
         )}
       </View>
-      {!isExpired && usage.message_limit !== null && (
-        <QuotaRing usedCount={usage.full_messages} limit={usage.message_limit} />
-      )}
-      {!isExpired && usage.message_limit === null && <GradientTile icon="voicemail" size={62} />}
+      {!isExpired &&
+        (usage?.message_limit ? (
+          <QuotaRing usedCount={usage.full_messages} limit={usage.message_limit} />
+        ) : (
+          <GradientTile icon="voicemail" size={62} />
+        ))}
     </GradientCard>
   );
 }
