@@ -62,9 +62,7 @@ export function SummaryCard() {
           color="onGradient"
           maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
         >
-          {isExpired
-            ? t('summary.expiredTitle')
-            : usageTitle}
+          {isExpired ? t('summary.expiredTitle') : usageTitle}
         </Text>
         {isExpired && (
           <>
